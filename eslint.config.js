@@ -1,0 +1,55 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+const SHELL = ['./app', './src/components', './src/hooks', './src/providers'];
+const CORE_AREAS = ['pages', 'formats', 'library', 'sync', 'cards', 'review'].map((area) => `./src/core/${area}`);
+const ABOVE_CORE = [...SHELL, './src/editor', './src/platform', './src/theme', './src/i18n', './cli'];
+
+const forbidImports = (...group) => ({ 'no-restricted-imports': ['error', { patterns: [{ group }] }] });
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.expo', 'test-results', 'playwright-report', 'bench/peers/node_modules'] },
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules', '\\.(svg|css|png|ttf)$'] },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            { target: './src', from: ['./app', './cli'] },
+            { target: ['./src/editor', './src/platform'], from: SHELL },
+            { target: './src/core', from: ABOVE_CORE },
+            { target: './src/core/model', from: CORE_AREAS },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-unused-vars': ['error', { varsIgnorePattern: '^_', argsIgnorePattern: '^_' }] },
+  },
+  {
+    files: ['{app,src,cli}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  {
+    files: ['src/core/**'],
+    ignores: TESTS,
+    rules: {
+      ...forbidImports('react', 'react-*', 'expo', 'expo-*', '@expo/*', '@react-native*', 'node:*'),
+      'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'Buffer', 'process', 'crypto'],
+    },
+  },
+  { files: ['src/editor/**'], rules: forbidImports('react-native', 'react-native-*') },
+  { files: ['*.js', 'scripts/**', 'bench/**', 'cli/**', ...TESTS], languageOptions: { globals: globals.node } },
+  { files: TESTS, languageOptions: { globals: globals.jest } },
+]);

@@ -1,0 +1,44 @@
+const moduleNameMapper = {
+  '\\.svg$': '<rootDir>/test/stubs/svg.js',
+  '\\.css$': '<rootDir>/test/stubs/css.js',
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@assets/(.*)$': '<rootDir>/assets/$1',
+  '^@test/(.*)$': '<rootDir>/test/$1',
+};
+
+const ES_MODULES = ['@exodus/bytes', 'jschardet'];
+const PHONE_PACKAGES = ['@?react-native', '@?expo', 'nativewind', '@gorhom', '@shopify', 'standard-navigation'];
+const compileOnly = (packages) => [`/node_modules/(?!${packages.join('|')})`];
+
+const underNode = (displayName, testMatch, settings) => ({
+  displayName,
+  testMatch,
+  moduleNameMapper,
+  roots: ['<rootDir>/src', '<rootDir>/cli', '<rootDir>/test'],
+  transform: { '\\.[jt]sx?$': '<rootDir>/test/stubs/esbuildTransform.js' },
+  transformIgnorePatterns: compileOnly(ES_MODULES),
+  ...settings,
+});
+
+const onPhone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/phone/**/*.test.ts?(x)'],
+  roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/test'],
+  moduleNameMapper,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/test/phone/setup.js'],
+  transformIgnorePatterns: compileOnly([...ES_MODULES, ...PHONE_PACKAGES]),
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    underNode('core', ['<rootDir>/src/core/**/*.test.ts'], { setupFiles: ['<rootDir>/test/stubs/phoneGlobals.js'] }),
+    underNode('node', ['<rootDir>/src/!(core)/**/*.test.ts', '<rootDir>/(cli|test/node)/**/*.test.ts']),
+    onPhone('ios'),
+    onPhone('android'),
+    // These need outside programs or sample files, so `.ci/run` runs them and `npm test` does not.
+    underNode('slow', ['<rootDir>/test/slow/**/*.test.ts']),
+  ],
+};

@@ -1,0 +1,12 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+const { resolver, transformer } = config;
+
+// Icons are SVG files compiled to components.
+transformer.babelTransformerPath = require.resolve('react-native-svg-transformer/expo');
+resolver.assetExts = resolver.assetExts.filter((extension) => extension !== 'svg');
+resolver.sourceExts.push('svg');
+
+module.exports = withNativeWind(config, { input: './src/theme/global.css', inlineRem: 16 });
