@@ -1,0 +1,76 @@
+import type { Document } from './document';
+import { storyDocuments } from './documents';
+import type { Environment } from './environment';
+import { createParagraph } from './paragraph';
+import type { Project, TitlePage } from './project';
+import { NO_RUNNING_TEXT, standardStyleSheet, TEMPLATES } from './templates';
+
+export const EMPTY_TITLE_PAGE: TitlePage = {
+  title: '',
+  credit: '',
+  source: '',
+  draftDate: '',
+  contact: '',
+  copyright: '',
+  notes: '',
+};
+
+/** A project from its template, with no documents yet. */
+export function createProject(env: Environment, fields: Pick<Project, 'kind' | 'title'> & Partial<Project>): Project {
+  const now = env.now().toISOString();
+  const language = fields.language ?? 'en';
+  return {
+    id: env.newId(),
+    author: '',
+    shortTitle: '',
+    lastName: '',
+    language,
+    createdAt: now,
+    updatedAt: now,
+    deletedAt: null,
+    styleSheet: standardStyleSheet(fields.kind, language, env.newId()),
+    titlePage: EMPTY_TITLE_PAGE,
+    exportOptions: {
+      titlePage: fields.kind === 'screenplay',
+      shortStory: false,
+      sceneNumbers: false,
+      anonymous: false,
+      includeNotes: true,
+    },
+    documents: [],
+    cards: [],
+    colorNames: {},
+    sheetTemplates: [],
+    sheets: [],
+    images: [],
+    ...fields,
+  };
+}
+
+/** A document for the project, not yet in it: a chapter or a script unless `kind` says it is a note. */
+export function createDocument(
+  env: Environment,
+  project: Project,
+  fields: Pick<Document, 'title'> & Partial<Document>,
+): Document {
+  const isNote = fields.kind === 'note';
+  const template = TEMPLATES[isNote ? 'other' : project.kind];
+  const previous = isNote ? undefined : storyDocuments(project).pop();
+  const opening = createParagraph(template.openingStyleKey);
+  return {
+    id: env.newId(),
+    kind: project.kind === 'screenplay' ? 'screenplay' : 'manuscript',
+    printsTitle: !isNote && project.kind === 'manuscript',
+    header: previous?.header ?? template.header,
+    footer: previous?.footer ?? NO_RUNNING_TEXT,
+    comments: [],
+    updatedAt: env.now().toISOString(),
+    deletedAt: null,
+    ...fields,
+    paragraphs: fields.paragraphs?.length ? fields.paragraphs : [opening],
+  };
+}
+
+export function addDocuments(project: Project, ...documents: Document[]): Project {
+  return { ...project, documents: [...project.documents, ...documents] };
+}

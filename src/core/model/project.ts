@@ -1,0 +1,82 @@
+import type { CardColor, IndexCard } from './card';
+import type { Document } from './document';
+import type { SheetTemplate, StorySheet } from './storySheet';
+import type { StyleSheet } from './styles';
+
+export const PROJECT_KINDS = ['manuscript', 'screenplay', 'other'] as const;
+export type ProjectKind = (typeof PROJECT_KINDS)[number];
+
+export const LANGUAGES = ['en', 'fr', 'es'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export const PROJECT_TITLE_LIMIT = 120;
+
+export interface ImageAsset {
+  readonly id: string;
+  readonly mime: 'image/png' | 'image/jpeg';
+  readonly width: number;
+  readonly height: number;
+}
+
+/** What a title page holds besides the project's title and author. Any field may be blank or span lines. */
+export interface TitlePage {
+  /** Replaces the project's title on the title page, when that is too long or has several lines. */
+  readonly title: string;
+  /** "Written by", or "by". */
+  readonly credit: string;
+  readonly source: string;
+  readonly draftDate: string;
+  readonly contact: string;
+  readonly copyright: string;
+  readonly notes: string;
+}
+
+/** The export switches that a project remembers. The paper is in its style sheet. */
+export interface ExportOptions {
+  readonly titlePage: boolean;
+  /** A manuscript's title block goes on its first text page instead of a page of its own. */
+  readonly shortStory: boolean;
+  readonly sceneNumbers: boolean;
+  readonly anonymous: boolean;
+  /** Whether formats that can hold comments and outlining text get them. */
+  readonly includeNotes: boolean;
+}
+
+/** A whole project, immutable. Lists are in the writer's order and include what is in the trash. */
+export interface Project {
+  readonly id: string;
+  readonly kind: ProjectKind;
+  readonly title: string;
+  readonly author: string;
+  /** For `{title}` in headers. Blank means the title. */
+  readonly shortTitle: string;
+  /** For `{lastname}`. Blank means the last word of the author's name. */
+  readonly lastName: string;
+  readonly language: Language;
+  readonly createdAt: string;
+  readonly updatedAt: string;
+  readonly deletedAt: string | null;
+  readonly styleSheet: StyleSheet;
+  readonly titlePage: TitlePage;
+  readonly exportOptions: ExportOptions;
+  readonly documents: readonly Document[];
+  readonly cards: readonly IndexCard[];
+  readonly colorNames: Readonly<Partial<Record<CardColor, string>>>;
+  readonly sheetTemplates: readonly SheetTemplate[];
+  readonly sheets: readonly StorySheet[];
+  readonly images: readonly ImageAsset[];
+}
+
+/** A project with the bytes of its images, by id: what readers make and writers take. */
+export interface ProjectBundle {
+  readonly project: Project;
+  readonly images: ReadonlyMap<string, Uint8Array>;
+}
+
+export type ProjectChange = (project: Project) => Project;
+
+/** A changed project and the way back. `undo` is given the project as it is by then, and keeps later typing. */
+export interface Reversible {
+  readonly project: Project;
+  readonly undo: ProjectChange;
+}

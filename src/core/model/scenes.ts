@@ -1,0 +1,21 @@
+import { memoizeByIdentity } from './memoize';
+import { plainText, type Paragraph } from './paragraph';
+
+/** The paragraphs from `start`, its heading, up to but not including `end`. */
+export interface Scene {
+  /** Absent until a card links to the scene. */
+  readonly id: string | undefined;
+  readonly heading: string;
+  readonly start: number;
+  readonly end: number;
+}
+
+export const scenesOf = memoizeByIdentity((paragraphs: readonly Paragraph[]): readonly Scene[] => {
+  const starts = paragraphs.flatMap((paragraph, index) => (paragraph.style === 'scene-heading' ? [index] : []));
+  return starts.map((start, index) => ({
+    id: paragraphs[start].id,
+    heading: plainText(paragraphs[start]),
+    start,
+    end: starts[index + 1] ?? paragraphs.length,
+  }));
+});

@@ -1,0 +1,27 @@
+export const SHEET_KINDS = ['plot', 'character', 'setting', 'custom'] as const;
+export type SheetKind = (typeof SHEET_KINDS)[number];
+
+export const FIELD_TYPES = ['text', 'longText', 'image', 'list'] as const;
+export type FieldType = (typeof FIELD_TYPES)[number];
+
+export interface SheetField {
+  readonly key: string;
+  readonly label: string;
+  readonly type: FieldType;
+}
+
+export interface SheetTemplate {
+  readonly id: string;
+  readonly kind: SheetKind;
+  readonly name: string;
+  readonly fields: readonly SheetField[];
+}
+
+export interface StorySheet {
+  readonly id: string;
+  readonly templateId: string;
+  readonly name: string;
+  /** By field key: text, a list, or the id of an `ImageAsset`. */
+  readonly values: Readonly<Record<string, string | readonly string[]>>;
+  readonly deletedAt: string | null;
+}
