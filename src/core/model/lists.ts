@@ -23,3 +23,10 @@ export function moveOnto<Item>(items: readonly Item[], moved: Item, neighbour: I
   if (from >= 0 && to >= 0) result.splice(to, 0, ...result.splice(from, 1));
   return result;
 }
+
+/** `moveOnto`, for items known by their ids. */
+export function moveOntoId<Item extends Identified>(items: readonly Item[], id: string, neighbourId: string): Item[] {
+  const moved = items.find((item) => item.id === id);
+  const neighbour = items.find((item) => item.id === neighbourId);
+  return moved && neighbour ? moveOnto(items, moved, neighbour) : [...items];
+}
