@@ -1,0 +1,87 @@
+import { changeDocument, findDocument } from './documents';
+import { moveOnto } from './lists';
+import { createParagraph, type Paragraph } from './paragraph';
+import type { Project, Reversible } from './project';
+import { scenesOf } from './scenes';
+
+/** A scene by its place in `scenesOf(document.paragraphs)`. */
+export interface ScenePlace {
+  readonly documentId: string;
+  readonly index: number;
+}
+
+/** These head or close a run of scenes, so they outlive the scene that they happen to follow. */
+const DIVIDERS: ReadonlySet<string> = new Set(['section', 'new-act', 'end-of-act']);
+
+export function changeParagraphs(
+  project: Project,
+  documentId: string,
+  change: (paragraphs: readonly Paragraph[]) => readonly Paragraph[],
+): Project {
+  return changeDocument(project, documentId, (document) => ({ ...document, paragraphs: change(document.paragraphs) }));
+}
+
+export function isBlank(paragraphs: readonly Paragraph[]): boolean {
+  return paragraphs.every(({ runs, imageId, id }) => runs.length === 0 && imageId === undefined && id === undefined);
+}
+
+function insertScene(paragraphs: readonly Paragraph[], index: number, scene: readonly Paragraph[]): Paragraph[] {
+  if (isBlank(paragraphs)) return [...scene];
+  const at = scenesOf(paragraphs)[index]?.start ?? paragraphs.length;
+  return [...paragraphs.slice(0, at), ...scene, ...paragraphs.slice(at)];
+}
+
+/** Puts a heading and an empty Action before the scene at `index`, or at the end when there is none. */
+export function addScene(project: Project, place: ScenePlace, heading: string, id?: string): Project {
+  const scene = [
+    createParagraph('scene-heading', heading, id === undefined ? undefined : { id }),
+    createParagraph('action'),
+  ];
+  return changeParagraphs(project, place.documentId, (paragraphs) => insertScene(paragraphs, place.index, scene));
+}
+
+/** The heading keeps its card, its number and its comments. */
+export function renameScene(project: Project, { documentId, index }: ScenePlace, heading: string): Project {
+  return changeParagraphs(project, documentId, (paragraphs) => {
+    const start = scenesOf(paragraphs)[index]?.start;
+    return paragraphs.map((paragraph, at) => {
+      if (at !== start) return paragraph;
+      const comments = [...new Set(paragraph.runs.flatMap((run) => run.comments ?? []))].sort();
+      const { runs } = createParagraph(paragraph.style, [{ text: heading, ...(comments.length > 0 && { comments }) }]);
+      return { ...paragraph, runs };
+    });
+  });
+}
+
+/** Afterwards the scene is at `to`, so the same call with the two swapped takes it back. */
+export function moveScene(project: Project, { documentId, index }: ScenePlace, to: number): Project {
+  return changeParagraphs(project, documentId, (paragraphs) => {
+    const scenes = scenesOf(paragraphs);
+    const moved = moveOnto(scenes, scenes[index], scenes[to]).flatMap(({ start, end }) => paragraphs.slice(start, end));
+    return [...paragraphs.slice(0, scenes[0]?.start), ...moved];
+  });
+}
+
+/** Its card and its comments stay, unlinked, and the undo mends them. */
+export function deleteScene(project: Project, { documentId, index }: ScenePlace): Reversible {
+  const before = findDocument(project, documentId)?.paragraphs ?? [];
+  const scene = scenesOf(before)[index];
+  if (!scene) return { project, undo: (later) => later };
+
+  const removed = before.slice(scene.start, scene.end);
+  while (DIVIDERS.has(removed[removed.length - 1].style)) removed.pop();
+  const next = before[scene.start + removed.length];
+  const kept = [...before.slice(0, scene.start), ...before.slice(scene.start + removed.length)];
+  const after = kept.length > 0 ? kept : [createParagraph('scene-heading')];
+
+  const restore = (later: readonly Paragraph[]): readonly Paragraph[] => {
+    if (later === after) return before;
+    if (later.some(({ id }) => id !== undefined && id === scene.id)) return later;
+    const at = later.indexOf(next);
+    return at < 0 ? insertScene(later, index, removed) : [...later.slice(0, at), ...removed, ...later.slice(at)];
+  };
+  return {
+    project: changeParagraphs(project, documentId, () => after),
+    undo: (later) => changeParagraphs(later, documentId, restore),
+  };
+}
