@@ -1,0 +1,35 @@
+import { FONT_KEYS, type FontKey } from '../model/paragraph';
+
+const CUTS = {
+  regular: '400Regular',
+  italic: '400Regular_Italic',
+  bold: '700Bold',
+  'bold-italic': '700Bold_Italic',
+} as const;
+type Cut = keyof typeof CUTS;
+
+const FILE_STEMS: Readonly<Record<FontKey, string>> = {
+  'courier-prime': 'CourierPrime',
+  tinos: 'Tinos',
+  arimo: 'Arimo',
+  cousine: 'Cousine',
+};
+
+/** One font file, such as `tinos/bold-italic`. */
+export type FontFace = `${FontKey}/${Cut}`;
+export type LoadFont = (face: FontFace) => Promise<Uint8Array>;
+
+export const FONT_FACES: readonly FontFace[] = FONT_KEYS.flatMap((font) =>
+  (Object.keys(CUTS) as Cut[]).map((cut): FontFace => `${font}/${cut}`),
+);
+
+export function faceOf(font: FontKey, bold: boolean, italic: boolean): FontFace {
+  if (bold) return italic ? `${font}/bold-italic` : `${font}/bold`;
+  return italic ? `${font}/italic` : `${font}/regular`;
+}
+
+/** The module path of a face's file. */
+export function fontFile(face: FontFace): string {
+  const [font, cut] = face.split('/') as [FontKey, Cut];
+  return `@expo-google-fonts/${font}/${CUTS[cut]}/${FILE_STEMS[font]}_${CUTS[cut]}.ttf`;
+}

@@ -1,0 +1,71 @@
+import type { Document } from '../model/document';
+import type { ImageAsset } from '../model/project';
+import type { PageSetup, Paper, ParagraphStyle } from '../model/styles';
+import { faceOf } from './faces';
+import { metricsOf } from './metrics';
+import { POINTS_PER_INCH } from './page';
+
+export const PAPER_SIZES: Readonly<Record<Paper, { readonly width: number; readonly height: number }>> = {
+  letter: { width: 612, height: 792 },
+  a4: { width: 595.28, height: 841.89 },
+};
+
+/** A script is set six lines to the inch. */
+export const SCRIPT_LINE = 12;
+/** From the sheet's edge to a header or a footer. */
+export const RUNNING_TEXT_INSET = 36;
+/** Absorbs floating-point error when lengths are compared. */
+export const SLACK = 0.01;
+
+const POINTS_PER_PIXEL = 0.75;
+/** Leaves room on a chapter's first page for its heading and an image. */
+const TALLEST_IMAGE = 0.6;
+const SMALLEST_BODY = 144;
+
+/** The sheet, and the part of it that holds the text. */
+export interface Frame {
+  readonly sheetWidth: number;
+  readonly sheetHeight: number;
+  readonly left: number;
+  readonly top: number;
+  readonly width: number;
+  readonly height: number;
+}
+
+/** The first margin and the room between the two. Margins that leave too little give way in proportion. */
+function between(length: number, startIn: number, endIn: number): [start: number, room: number] {
+  const margins = (startIn + endIn) * POINTS_PER_INCH;
+  const scale = Math.min(1, (length - SMALLEST_BODY) / margins);
+  return [startIn * POINTS_PER_INCH * scale, length - margins * scale];
+}
+
+/** A script's right margin is measured on Letter whatever the paper, so that its lines wrap alike on both. */
+export function frameOf(setup: PageSetup, kind: Document['kind']): Frame {
+  const sheet = PAPER_SIZES[setup.paper];
+  const across = kind === 'screenplay' ? PAPER_SIZES.letter.width : sheet.width;
+  const [left, width] = between(across, setup.leftIn, setup.rightIn);
+  const [top, height] = between(sheet.height, setup.topIn, setup.bottomIn);
+  const { width: sheetWidth, height: sheetHeight } = sheet;
+  return { sheetWidth, sheetHeight, left, top, width: Math.min(width, sheetWidth - left), height };
+}
+
+/** One single-spaced line of prose, as a word processor has it. `spaceBeforeLines` counts these. */
+export function proseLinePt({ font, sizePt }: Pick<ParagraphStyle, 'font' | 'sizePt'>): number {
+  return metricsOf(faceOf(font, false, false)).lineHeight * sizePt;
+}
+
+/** The room above and below a manuscript's chapter heading that opens a page, a third of the way down. */
+export function chapterOpening(frame: Frame, heading: ParagraphStyle): { abovePt: number; belowPt: number } {
+  const line = proseLinePt(heading) * heading.lineSpacing;
+  const drop = Math.min(frame.sheetHeight / 3 - frame.top, frame.height / 3);
+  return { abovePt: Math.max(0, Math.round(drop / line)) * line, belowPt: line };
+}
+
+/** An image's printed size in points: 96 pixels to the inch, or less to fit. */
+export function imageSize(
+  image: Pick<ImageAsset, 'width' | 'height'>,
+  room: Pick<Frame, 'width' | 'height'>,
+): { width: number; height: number } {
+  const scale = Math.min(POINTS_PER_PIXEL, room.width / image.width, (room.height * TALLEST_IMAGE) / image.height);
+  return { width: image.width * scale, height: image.height * scale };
+}

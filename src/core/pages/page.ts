@@ -1,0 +1,85 @@
+import type { FontFace, LoadFont } from './faces';
+
+export const POINTS_PER_INCH = 72;
+
+/** Text on one line in one face. `y` is its baseline. */
+export interface TextItem {
+  readonly kind: 'text';
+  readonly x: number;
+  readonly y: number;
+  readonly width: number;
+  readonly text: string;
+  readonly face: FontFace;
+  readonly sizePt: number;
+  /** Points added to each character's advance. */
+  readonly tracking: number;
+  /** `#rrggbb`; black when absent. */
+  readonly color: string | undefined;
+  /** No bundled font has these characters, so only the HTML painter can draw them. */
+  readonly needsSystemFont: boolean;
+}
+
+interface Rectangle {
+  readonly x: number;
+  readonly y: number;
+  readonly width: number;
+  readonly height: number;
+}
+
+/** A filled rectangle. A thin one is a rule or an underline. */
+export interface BoxItem extends Rectangle {
+  readonly kind: 'box';
+  readonly color: string;
+}
+
+export interface ImageItem extends Rectangle {
+  readonly kind: 'image';
+  readonly imageId: string;
+}
+
+export type PageItem = TextItem | BoxItem | ImageItem;
+
+/** All lengths are points from the sheet's top left corner. Items are in reading order, and are painted in it. */
+export interface Page {
+  readonly width: number;
+  readonly height: number;
+  /** `null` on a title page, which is not counted. */
+  readonly number: number | null;
+  readonly items: readonly PageItem[];
+  /** The scenes or chapters that begin here. */
+  readonly bookmarks: readonly string[];
+}
+
+/** Awaited often in long work with the progress from 0 to 1. It cancels the work by throwing. */
+export type Pause = (progress: number) => Promise<void>;
+
+export interface PaintOptions {
+  readonly loadFont: LoadFont;
+  /** PNG or JPEG bytes by image id. */
+  readonly images: ReadonlyMap<string, Uint8Array>;
+  readonly pause: Pause;
+  /** For the file's properties. A blank author is left out. */
+  readonly title: string;
+  readonly author: string;
+  readonly language: string;
+}
+
+export function moveItems(items: readonly PageItem[], right: number, down: number): PageItem[] {
+  return items.map((item) => ({ ...item, x: item.x + right, y: item.y + down }));
+}
+
+export function countPages(pages: readonly Page[]): number {
+  return pages.filter((page) => page.number !== null).length;
+}
+
+/** The characters on these pages that no bundled font has, each once. `paintPdf` refuses them. */
+export function uncoveredCharacters(pages: readonly Page[]): string[] {
+  const characters = new Set<string>();
+  for (const { items } of pages) {
+    for (const item of items) {
+      if (item.kind !== 'text' || !item.needsSystemFont) continue;
+      for (const character of item.text.replace(/[\s\u200c\u200d\ufe0e\ufe0f]/g, '')) characters.add(character);
+    }
+  }
+  return [...characters];
+}
