@@ -1,8 +1,9 @@
+import { dropUnusedImages } from './images';
 import { changeById } from './lists';
 import type { Project } from './project';
 
 /** The lists of a project whose items can be deleted and restored. */
-export const DELETABLE_LISTS = ['documents', 'sheets', 'cards'] as const;
+const DELETABLE_LISTS = ['documents', 'sheets', 'cards'] as const;
 
 export interface ItemAddress {
   readonly list: (typeof DELETABLE_LISTS)[number];
@@ -29,6 +30,15 @@ export function deleteItem(project: Project, address: ItemAddress, now: Date): P
 
 export function restoreItem(project: Project, address: ItemAddress): Project {
   return withDeletedAt(project, address, null);
+}
+
+/** Takes a deleted item out for good, with the images that only it showed and the cards' links to it. */
+export function eraseItem(project: Project, { list, id }: ItemAddress): Project {
+  const cards = project.cards.map((card) =>
+    card.documentId === id ? { ...card, documentId: null, sceneId: null } : card,
+  );
+  const unlinked = { ...project, cards };
+  return dropUnusedImages(project, { ...unlinked, [list]: unlinked[list].filter((item) => item.id !== id) });
 }
 
 /** The latest deletion first. */
