@@ -1,6 +1,12 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { ImageAsset, Project, ProjectBundle, ProjectChange, ProjectKind, Reversible } from '../model/project';
+import type { DocumentText } from './folder/documentText';
+import type { VersionVector } from './folder/version';
+import type { SyncPort, Tombstone } from './syncPort';
+
+export const AUTOSAVE_DELAY_MS = 2000;
+export const TRASH_DAYS = 30;
 
 /** What the library lists without reading any text. */
 export interface ProjectSummary {
@@ -10,38 +16,93 @@ export interface ProjectSummary {
   readonly wordCount: number;
   readonly updatedAt: string;
   readonly deletedAt: string | null;
+  /** The version that is saved. */
+  readonly version: VersionVector;
+  /** The project that this one is a conflicted copy of. */
+  readonly conflictOf: string | null;
+}
+
+export type UnavailableReason = 'missing' | 'damaged' | 'newer-format' | 'open-elsewhere';
+
+/** A stored project that has no summary, because none of its manifests can be read. */
+export interface UnreadableProject {
+  readonly id: string;
+  readonly reason: 'damaged' | 'newer-format';
 }
 
 export type OpenProject =
   | { readonly status: 'loading' }
   | { readonly status: 'ready'; readonly project: Project }
-  | { readonly status: 'unavailable'; readonly reason: 'missing' | 'damaged' | 'newer-format' | 'open-elsewhere' };
+  | { readonly status: 'unavailable'; readonly reason: UnavailableReason };
+
+/** Something that the writer must be told. A failed save stays until a save succeeds. */
+export type StorageNotice = { readonly projectId: string; readonly title: string } & (
+  | { readonly kind: 'save-failed' | 'storage-full' }
+  | { readonly kind: 'recovered'; readonly savedAt: string }
+  | { readonly kind: 'unreadable-document'; readonly documentId: string }
+);
 
 export interface LibraryState {
   readonly status: 'loading' | 'ready' | 'failed';
+  /** The latest first, with those in the trash. */
   readonly summaries: readonly ProjectSummary[];
+  readonly unreadable: readonly UnreadableProject[];
+  readonly tombstones: readonly Tombstone[];
   readonly projects: Readonly<Record<string, OpenProject | undefined>>;
+  /** The ids of the projects with changes that are not yet stored. */
+  readonly unsaved: readonly string[];
+  readonly notices: readonly StorageNotice[];
+}
+
+export interface DocumentVersion {
+  /** Names the version to `readVersion` and `restoreVersion`. */
+  readonly generation: number;
+  readonly savedAt: string;
+  readonly wordCount: number;
+  /** Its text is the text as it stands. */
+  readonly isCurrent: boolean;
 }
 
 /** The one owner of stored projects. */
 export interface Library {
   readonly store: StoreApi<LibraryState>;
+  readonly sync: SyncPort;
+  /** Lists the projects and empties the trash of what is too old. It reports a failure in `status`. */
+  start(): Promise<void>;
   /** Stores a new project, whole or not at all, and leaves it open. */
   add(bundle: ProjectBundle): Promise<void>;
-  /** Reads the whole project into `projects`, once. Rejects if it is unavailable. */
+  /** Reads the whole project into `projects`. Rejects if it is unavailable. It closes again unless it is held. */
   open(projectId: string): Promise<Project>;
+  /** Opens a project, as soon as no other tab has it, and keeps it open. Returns the way to let go. */
+  hold(projectId: string): () => void;
   /**
    * Changes an open project at once in memory, stamps what changed, and saves it: promptly, or on the autosave
-   * timer for `typing`. A failed save is reported in the state and retried.
+   * timer for `typing`. A failed save is reported in the state and retried. A closed project is opened first.
    */
   update(projectId: string, change: ProjectChange, options?: { typing?: boolean }): void;
-  /** Like `update`, for a change that spans text, comments and cards. Returns its undo. */
+  /** Like `update`, for a change to an open project that spans text, comments and cards. Returns its undo. */
   updateReversibly(projectId: string, change: (project: Project) => Reversible): () => void;
-  /** Applies a change that needs new image files, and saves both, whole or not at all. Rejects on failure. */
-  commit(projectId: string, change: ProjectChange, images: ProjectBundle['images']): Promise<void>;
+  /**
+   * Opens the project if need be, and saves a change with the new image files that it needs, whole or not at all.
+   * Rejects on failure. If the project changes meanwhile, `change` runs again on the newer one.
+   */
+  commit(projectId: string, change: ProjectChange, images?: ProjectBundle['images']): Promise<void>;
   readImage(projectId: string, image: ImageAsset): Promise<Uint8Array>;
   /** Collects the typing that editors still hold, then saves everything. Rejects if a save fails. */
   flush(): Promise<void>;
+  /** Like `flush`, for an app about to be hidden or closed: it waits on no timer, and reports in the state alone. */
+  flushUrgently(): Promise<void>;
   /** An open editor registers how `flush` collects its typing. Returns the way to unregister. */
   registerEditor(projectId: string, collectTyping: () => Promise<void>): () => void;
+  /** Stores a copy under a new id, without the history. */
+  duplicate(projectId: string, title: string): Promise<void>;
+  /** Removes a project for good. */
+  purge(projectId: string): Promise<void>;
+  /** Dismissing a recovery accepts the version that was opened, and lets pruning and sync go on. */
+  dismiss(notice: StorageNotice): void;
+  /** A document's distinct stored texts, the latest first. */
+  listVersions(projectId: string, documentId: string): Promise<DocumentVersion[]>;
+  readVersion(projectId: string, documentId: string, generation: number): Promise<DocumentText>;
+  /** The text that it replaces stays in the history. */
+  restoreVersion(projectId: string, documentId: string, generation: number): Promise<void>;
 }

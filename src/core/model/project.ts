@@ -42,6 +42,16 @@ export interface ExportOptions {
   readonly includeNotes: boolean;
 }
 
+/** What marks a project as a conflicted copy, until the writer settles the conflict. */
+export interface Conflict {
+  /** The id of the project that it is a copy of. */
+  readonly of: string;
+  /** Its title before "(conflicted copy)" was added. */
+  readonly title: string;
+  /** Fingerprints of the items that both sides began from, when they are known. */
+  readonly base: readonly string[] | null;
+}
+
 /** A whole project, immutable. Lists are in the writer's order and include what is in the trash. */
 export interface Project {
   readonly id: string;
@@ -65,6 +75,14 @@ export interface Project {
   readonly sheetTemplates: readonly SheetTemplate[];
   readonly sheets: readonly StorySheet[];
   readonly images: readonly ImageAsset[];
+  readonly conflict?: Conflict;
+  /** The ids of the conflicted copies that were made from this project. */
+  readonly setAside?: readonly string[];
+}
+
+/** A duplicate, an import and an export take no part in the original's conflicts. */
+export function withoutConflicts<Fields extends Pick<Project, 'conflict' | 'setAside'>>(project: Fields): Fields {
+  return { ...project, conflict: undefined, setAside: undefined };
 }
 
 /** A project with the bytes of its images, by id: what readers make and writers take. */

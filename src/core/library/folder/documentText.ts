@@ -1,0 +1,69 @@
+import { z } from 'zod';
+
+import { anchorsOf, dropAnchors } from '../../model/comments';
+import type { Document } from '../../model/document';
+import type { Paragraph } from '../../model/paragraph';
+import { countWords } from '../../model/wordCount';
+import { paragraphHtml, parseParagraph } from './body';
+import type { Pause } from './hash';
+import { jsonBytes, parseJson, validated } from './json';
+import { commentSchema } from './modelSchemas';
+
+/** The part of a document that has a file of its own. */
+export type DocumentText = Pick<Document, 'paragraphs' | 'comments'>;
+
+const commentsSchema = z.array(commentSchema);
+const fileSchema = z.object({ body: z.string(), comments: commentsSchema });
+
+const SLICE = 64;
+
+async function mapInSlices<Item, Result>(
+  items: readonly Item[],
+  pause: Pause,
+  mapSlice: (slice: Item[]) => Result[],
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (let start = 0; start < items.length; start += SLICE) {
+    results.push(...mapSlice(items.slice(start, start + SLICE)));
+    await pause();
+  }
+  return results;
+}
+
+export async function serializeText(
+  { paragraphs, comments }: DocumentText,
+  pause: Pause,
+): Promise<{ bytes: Uint8Array; wordCount: number }> {
+  const ids = new Set(comments.map(({ id }) => id));
+  const isDeleted = (id: string): boolean => !ids.has(id);
+  let wordCount = 0;
+  const lines = await mapInSlices(paragraphs, pause, (slice) => {
+    wordCount += countWords(slice);
+    return slice.map((paragraph) => paragraphHtml(dropAnchors(paragraph, isDeleted)));
+  });
+  const anchored = validated(commentsSchema, comments).map((comment) => {
+    const anchor = anchorsOf(paragraphs).get(comment.id);
+    return { ...comment, anchorStart: anchor?.start ?? null, anchorEnd: anchor?.end ?? null };
+  });
+  await pause();
+  return { bytes: jsonBytes({ body: lines.join('\n'), comments: anchored }), wordCount };
+}
+
+/** A paragraph that reads the same as one in `earlier` is that very paragraph, so that caches keyed on it hold. */
+export async function parseText(
+  bytes: Uint8Array,
+  pause: Pause,
+  earlier: readonly Paragraph[] = [],
+): Promise<DocumentText> {
+  const { body, comments } = validated(fileSchema, parseJson(bytes));
+  const known = new Map<string, Paragraph[]>();
+  await mapInSlices([...earlier].reverse(), pause, (slice) => {
+    for (const paragraph of slice) {
+      const html = paragraphHtml(paragraph);
+      if (!known.get(html)?.push(paragraph)) known.set(html, [paragraph]);
+    }
+    return [];
+  });
+  const read = known.size > 0 ? (line: string) => known.get(line)?.pop() ?? parseParagraph(line) : parseParagraph;
+  return { paragraphs: await mapInSlices(body.split('\n'), pause, (slice) => slice.map(read)), comments };
+}

@@ -1,0 +1,24 @@
+import type { ZodType } from 'zod';
+
+import { UnreadableFile } from '../../formats/unreadable';
+
+export function jsonBytes(value: unknown): Uint8Array {
+  return new TextEncoder().encode(JSON.stringify(value));
+}
+
+export function parseJson(bytes: Uint8Array): unknown {
+  try {
+    return JSON.parse(new TextDecoder().decode(bytes));
+  } catch {
+    // The parser's own message quotes the file, and errors may reach the crash log.
+    throw new UnreadableFile('damaged', 'The file is not whole JSON');
+  }
+}
+
+/** The value with its keys in the schema's order, which is their one canonical order. */
+export function validated<Value>(schema: ZodType<Value>, value: unknown): Value {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  const [{ path, code }] = result.error.issues;
+  throw new UnreadableFile('damaged', `The field "${path.join('.')}" is not valid (${code})`);
+}

@@ -1,0 +1,131 @@
+import { z } from 'zod';
+
+import { UnreadableFile } from '../../formats/unreadable';
+import { DOCUMENT_KINDS, type Document } from '../../model/document';
+import { LANGUAGES, PROJECT_KINDS, type ImageAsset, type Project } from '../../model/project';
+import { jsonBytes, parseJson, validated } from './json';
+import * as model from './modelSchemas';
+import { fileSafeId, schemaFor, timestamp, withSortedKeys } from './schemaFor';
+import type { VersionVector } from './version';
+
+export const FORMAT_VERSION = 1;
+export const MANIFEST_PATH = 'manifest.json';
+
+export interface Fingerprint {
+  readonly hash: string;
+  readonly size: number;
+}
+
+export interface DocumentEntry extends Omit<Document, 'paragraphs' | 'comments' | 'unreadable'>, Fingerprint {
+  readonly wordCount: number;
+}
+
+export interface ImageEntry extends ImageAsset, Fingerprint {}
+
+/** A project without its text and pictures, which are in the files that its entries name. */
+export interface StoredProject extends Omit<Project, 'documents' | 'images'> {
+  readonly documents: readonly DocumentEntry[];
+  readonly images: readonly ImageEntry[];
+}
+
+export interface Manifest {
+  readonly formatVersion: typeof FORMAT_VERSION;
+  readonly version: VersionVector;
+  readonly project: StoredProject;
+}
+
+export interface StoredFile extends Fingerprint {
+  /** Relative to the project's folder. */
+  readonly path: string;
+}
+
+const count = z.int().nonnegative();
+const fingerprint = { hash: z.string().regex(/^[0-9a-f]{32}$/), size: count };
+const hasUniqueIds = (items: readonly { id: string }[]): boolean =>
+  new Set(items.map(({ id }) => id)).size === items.length;
+
+export const versionSchema = z.record(fileSafeId, count).overwrite(withSortedKeys);
+
+const documentEntry = schemaFor<DocumentEntry>()({
+  id: fileSafeId,
+  kind: z.enum(DOCUMENT_KINDS),
+  title: z.string(),
+  printsTitle: z.boolean(),
+  header: model.runningTextSchema,
+  footer: model.runningTextSchema,
+  updatedAt: timestamp,
+  deletedAt: timestamp.nullable(),
+  wordCount: count,
+  ...fingerprint,
+});
+
+const imageEntry = schemaFor<ImageEntry>()({
+  id: fileSafeId,
+  mime: z.enum(['image/png', 'image/jpeg']),
+  width: z.number(),
+  height: z.number(),
+  ...fingerprint,
+});
+
+const storedProject = schemaFor<StoredProject>()({
+  id: fileSafeId,
+  kind: z.enum(PROJECT_KINDS),
+  title: z.string(),
+  author: z.string(),
+  shortTitle: z.string(),
+  lastName: z.string(),
+  language: z.enum(LANGUAGES),
+  createdAt: timestamp,
+  updatedAt: timestamp,
+  deletedAt: timestamp.nullable(),
+  styleSheet: model.styleSheetSchema,
+  titlePage: model.titlePageSchema,
+  exportOptions: model.exportOptionsSchema,
+  documents: z.array(documentEntry).refine(hasUniqueIds),
+  cards: z.array(model.cardSchema),
+  colorNames: model.colorNamesSchema,
+  sheetTemplates: z.array(model.sheetTemplateSchema),
+  sheets: z.array(model.storySheetSchema),
+  images: z.array(imageEntry),
+  conflict: model.conflictSchema.optional(),
+  setAside: z.array(z.string()).optional(),
+});
+
+export const manifestSchema = schemaFor<Manifest>()({
+  formatVersion: z.literal(FORMAT_VERSION),
+  version: versionSchema,
+  project: storedProject,
+});
+
+const newerFormat = z.object({ formatVersion: z.int().gt(FORMAT_VERSION) });
+
+/** Equal manifests give equal bytes. It throws rather than write what could not be read back. */
+export function serializeManifest(manifest: Manifest): Uint8Array {
+  return jsonBytes(validated(manifestSchema, manifest));
+}
+
+/** Throws `UnreadableFile`, as `damaged` or as `newer-format`. */
+export function parseManifest(bytes: Uint8Array): Manifest {
+  const json = parseJson(bytes);
+  if (newerFormat.safeParse(json).success) {
+    throw new UnreadableFile('newer-format', 'The project was saved by a newer Foolscap');
+  }
+  return validated(manifestSchema, json);
+}
+
+export function documentFile({ id, hash, size }: Pick<DocumentEntry, 'id' | 'hash' | 'size'>): StoredFile {
+  return { path: `documents/${id}.${hash}.json`, hash, size };
+}
+
+export function imagePath({ id, mime }: ImageAsset): string {
+  return `images/${id}.${mime === 'image/png' ? 'png' : 'jpg'}`;
+}
+
+export function imageFile(image: ImageEntry): StoredFile {
+  return { path: imagePath(image), hash: image.hash, size: image.size };
+}
+
+/** Every file that belongs beside the manifest. */
+export function filesOf({ project }: Manifest): StoredFile[] {
+  return [...project.documents.map(documentFile), ...project.images.map(imageFile)];
+}

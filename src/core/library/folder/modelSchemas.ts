@@ -1,0 +1,107 @@
+import { z } from 'zod';
+
+import { CARD_COLORS, type IndexCard } from '../../model/card';
+import type { Comment, RunningText } from '../../model/document';
+import { ALIGNMENTS, FONT_KEYS } from '../../model/paragraph';
+import type { Conflict, ExportOptions, TitlePage } from '../../model/project';
+import { FIELD_TYPES, SHEET_KINDS, type SheetField, type SheetTemplate, type StorySheet } from '../../model/storySheet';
+import { PAPERS, type Continuations, type PageSetup, type ParagraphStyle, type StyleSheet } from '../../model/styles';
+import { schemaFor, timestamp, withSortedKeys } from './schemaFor';
+
+// Lengths and ranges are for forms to check: a schema that refused a long title would refuse the whole project.
+const text = z.string();
+const number = z.number();
+const flag = z.boolean();
+
+const paragraphStyle = schemaFor<ParagraphStyle>()({
+  key: text,
+  name: text,
+  font: z.enum(FONT_KEYS),
+  sizePt: number,
+  bold: flag,
+  italic: flag,
+  underline: flag,
+  allCaps: flag,
+  leftIndentIn: number,
+  rightIndentIn: number,
+  firstLineIndentIn: number,
+  spaceBeforeLines: number,
+  lineSpacing: number,
+  alignment: z.enum(ALIGNMENTS),
+  keepWithNext: flag,
+  pageBreakBefore: flag,
+  nextStyleKey: text,
+  paginateAs: text.optional(),
+  builtIn: flag,
+});
+
+export const styleSheetSchema = schemaFor<StyleSheet>()({
+  id: text,
+  name: text,
+  styles: z.array(paragraphStyle).min(1),
+  page: schemaFor<PageSetup>()({
+    paper: z.enum(PAPERS),
+    topIn: number,
+    bottomIn: number,
+    leftIn: number,
+    rightIn: number,
+  }),
+  continuations: schemaFor<Continuations>()({ more: text, continued: text, atPageBreaks: flag, afterAction: flag }),
+});
+
+export const titlePageSchema = schemaFor<TitlePage>()({
+  title: text,
+  credit: text,
+  source: text,
+  draftDate: text,
+  contact: text,
+  copyright: text,
+  notes: text,
+});
+
+export const exportOptionsSchema = schemaFor<ExportOptions>()({
+  titlePage: flag,
+  shortStory: flag,
+  sceneNumbers: flag,
+  anonymous: flag,
+  includeNotes: flag,
+});
+
+export const runningTextSchema = schemaFor<RunningText>()({ left: text, center: text, right: text });
+
+export const commentSchema = schemaFor<Comment>()({
+  id: text,
+  text,
+  quotation: text,
+  resolved: flag,
+  createdAt: timestamp,
+});
+
+export const cardSchema = schemaFor<IndexCard>()({
+  id: text,
+  title: text,
+  summary: text,
+  color: z.enum(CARD_COLORS),
+  documentId: text.nullable(),
+  sceneId: text.nullable(),
+  deletedAt: timestamp.nullable(),
+});
+
+export const colorNamesSchema = z.partialRecord(z.enum(CARD_COLORS), text.optional()).overwrite(withSortedKeys);
+
+export const sheetTemplateSchema = schemaFor<SheetTemplate>()({
+  id: text,
+  kind: z.enum(SHEET_KINDS),
+  name: text,
+  fields: z.array(schemaFor<SheetField>()({ key: text, label: text, type: z.enum(FIELD_TYPES) })),
+});
+
+export const storySheetSchema = schemaFor<StorySheet>()({
+  id: text,
+  templateId: text,
+  name: text,
+  values: z.record(text, z.union([text, z.array(text)])).overwrite(withSortedKeys),
+  deletedAt: timestamp.nullable(),
+});
+
+export const conflictSchema = schemaFor<Conflict>()({ of: text, title: text, base: z.array(text).nullable() });

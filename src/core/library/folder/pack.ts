@@ -1,0 +1,68 @@
+import { UnreadableFile } from '../../formats/unreadable';
+import type { Document } from '../../model/document';
+import { withoutConflicts, type ProjectBundle } from '../../model/project';
+import { parseText } from './documentText';
+import { documentOf, encodeDocument, fingerprintOf, imageOf, verified } from './entries';
+import type { CodecTools } from './hash';
+import {
+  documentFile,
+  FORMAT_VERSION,
+  imageFile,
+  imagePath,
+  MANIFEST_PATH,
+  parseManifest,
+  serializeManifest,
+  type DocumentEntry,
+  type ImageEntry,
+} from './manifest';
+
+type Progress = (progress: number) => Promise<void>;
+
+const toolsAt = (pause: Progress, progress: number): CodecTools => ({ pause: () => pause(progress) });
+
+/** A project's whole folder, by path, the manifest first. It has no versions: whoever reads it starts anew. */
+export async function packProject(
+  { project, images }: ProjectBundle,
+  pause: Progress,
+): Promise<Map<string, Uint8Array>> {
+  const files = new Map<string, Uint8Array>();
+  const documents: DocumentEntry[] = [];
+  for (const document of project.documents.filter(({ unreadable }) => !unreadable)) {
+    const tools = toolsAt(pause, documents.length / project.documents.length);
+    const { entry, bytes } = await encodeDocument(document, tools);
+    documents.push(entry);
+    files.set(documentFile(entry).path, bytes);
+  }
+  const imageEntries: ImageEntry[] = [];
+  for (const image of project.images) {
+    const bytes = images.get(image.id);
+    if (!bytes) continue;
+    imageEntries.push({ ...image, ...(await fingerprintOf(bytes, toolsAt(pause, 1))) });
+    files.set(imagePath(image), bytes);
+  }
+  const stored = withoutConflicts({ ...project, documents, images: imageEntries });
+  const manifest = serializeManifest({ formatVersion: FORMAT_VERSION, version: {}, project: stored });
+  return new Map([[MANIFEST_PATH, manifest], ...files]);
+}
+
+/** Reads a folder whole, with the ids it has. Throws `UnreadableFile` if any file is missing, damaged or newer. */
+export async function unpackProject(
+  read: (path: string) => Promise<Uint8Array | undefined>,
+  pause: Progress,
+): Promise<ProjectBundle> {
+  const manifest = await read(MANIFEST_PATH);
+  if (!manifest) throw new UnreadableFile('damaged', `${MANIFEST_PATH} is missing`);
+  const { project } = parseManifest(manifest);
+  const documents: Document[] = [];
+  for (const entry of project.documents) {
+    const tools = toolsAt(pause, documents.length / project.documents.length);
+    const file = documentFile(entry);
+    documents.push(documentOf(entry, await parseText(await verified(await read(file.path), file, tools), tools.pause)));
+  }
+  const images = new Map<string, Uint8Array>();
+  for (const image of project.images) {
+    const file = imageFile(image);
+    images.set(image.id, await verified(await read(file.path), file, toolsAt(pause, 1)));
+  }
+  return { project: withoutConflicts({ ...project, documents, images: project.images.map(imageOf) }), images };
+}

@@ -1,0 +1,32 @@
+import type { Manifest } from './folder/manifest';
+import type { VersionVector } from './folder/version';
+
+/** What a purge leaves for good, so that another device's old copy does not bring the project back. */
+export interface Tombstone {
+  readonly id: string;
+  readonly version: VersionVector;
+  readonly purged: true;
+}
+
+/** What sync needs of the library. It works on manifests and files, never on decoded projects. */
+export interface SyncPort {
+  /** The name under which this device counts its saves. It changes after a project falls back to an older version. */
+  deviceId(): Promise<string>;
+  /**
+   * What is saved of a project, or null if nothing is. It does not flush. It rejects if the project is damaged, of a
+   * newer format, or recovered from an older version that the writer has not yet accepted.
+   */
+  snapshot(projectId: string): Promise<Manifest | Tombstone | null>;
+  /** Rejects if the file is missing or does not match its hash. */
+  readFile(projectId: string, path: string): Promise<Uint8Array>;
+  /**
+   * Stores `next` exactly as given, whole or not at all, over a project, a tombstone or nothing. `files` holds, by
+   * path, those that the current manifest lacks. Answers false, and changes nothing, if the stored version is not
+   * `expected`, anything is unsaved, or another tab has the project open. Rejects if a file is missing or damaged.
+   */
+  adopt(
+    next: Manifest | Tombstone,
+    files: ReadonlyMap<string, Uint8Array>,
+    expected: VersionVector | null,
+  ): Promise<boolean>;
+}
