@@ -1,0 +1,71 @@
+import { CARD_SUMMARY_LIMIT, CARD_TITLE_LIMIT, type CardColor, type IndexCard } from '../model/card';
+import type { Environment } from '../model/environment';
+import { plainText } from '../model/paragraph';
+import type { Project, Reversible } from '../model/project';
+import { createCard } from './cardEdits';
+import { linksTo } from './links';
+import { cardsByPassage, firstParagraph, storyPassages, type Passage } from './passages';
+import { oneLine, shorten } from './shorten';
+
+const OPENING_LENGTH = 160;
+
+/** A scene's heading as it prints, or a document's title. */
+export function passageTitle(passage: Passage): string {
+  if (passage.kind === 'document') return oneLine(passage.document.title);
+  const heading = firstParagraph(passage);
+  const text = oneLine(plainText({ runs: heading.runs.filter((run) => !run.omitted) }));
+  return heading.keepCase ? text : text.toUpperCase();
+}
+
+/** The writer's own synopsis if there is one, or else the opening words. The text itself stays where it is. */
+function summaryOf({ document, start, end }: Passage): string {
+  const written = document.paragraphs.slice(start, end).filter(({ runs }) => runs.length > 0);
+  const synopses = written.filter(({ style }) => style === 'synopsis');
+  if (synopses.length > 0) return shorten(synopses.map(plainText).join('\n').trim(), CARD_SUMMARY_LIMIT);
+  const opening = written.find(({ style }) => style === 'action' || style === 'body')?.runs ?? [];
+  return shorten(oneLine(plainText({ runs: opening.filter((run) => !run.omitted) })), OPENING_LENGTH);
+}
+
+/** The scenes or chapters that have a name and no card. */
+export function passagesWithoutCards(project: Pick<Project, 'documents' | 'cards'>): Passage[] {
+  const linked = cardsByPassage(project);
+  return storyPassages(project).filter((passage) => !linked.has(passage) && passageTitle(passage) !== '');
+}
+
+/** Makes the missing cards. Each goes after the cards of the scene or chapter before its own. */
+export function addCardsFromText(env: Environment, project: Project, color: CardColor): Reversible {
+  const missing = passagesWithoutCards(project);
+  const { project: withIds, links } = linksTo(env, project, missing);
+  const made = new Map(
+    missing.map((passage, index): [Passage, IndexCard] => {
+      const title = shorten(passageTitle(passage), CARD_TITLE_LIMIT);
+      return [passage, { ...createCard(env, { title, summary: summaryOf(passage), color }), ...links[index] }];
+    }),
+  );
+
+  const linked = cardsByPassage(project);
+  const opening: IndexCard[] = [];
+  const followers = new Map<IndexCard, IndexCard[]>();
+  let group = opening;
+  let firstLinked: IndexCard | undefined;
+  for (const passage of storyPassages(project)) {
+    const card = made.get(passage);
+    const existing = linked.get(passage);
+    if (card) group.push(card);
+    if (!existing) continue;
+    firstLinked ??= existing[0];
+    group = [];
+    followers.set(existing[existing.length - 1], group);
+  }
+
+  const cards = project.cards.flatMap((card) => [
+    ...(card === firstLinked ? opening : []),
+    card,
+    ...(followers.get(card) ?? []),
+  ]);
+  const untouched = new Set(made.values());
+  return {
+    project: { ...withIds, cards: firstLinked ? cards : [...cards, ...opening] },
+    undo: (later) => ({ ...later, cards: later.cards.filter((card) => !untouched.has(card)) }),
+  };
+}
