@@ -34,7 +34,10 @@ const onPhone = (platform) => ({
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    underNode('core', ['<rootDir>/src/core/**/*.test.ts'], { setupFiles: ['<rootDir>/test/stubs/phoneGlobals.js'] }),
+    underNode('core', ['<rootDir>/src/core/**/*.test.ts'], {
+      setupFiles: ['<rootDir>/test/stubs/phoneGlobals.js'],
+      testEnvironmentOptions: { customExportConditions: ['react-native'] },
+    }),
     underNode('node', ['<rootDir>/src/!(core)/**/*.test.ts', '<rootDir>/(cli|test/node)/**/*.test.ts']),
     onPhone('ios'),
     onPhone('android'),

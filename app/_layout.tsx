@@ -1,0 +1,24 @@
+import '@/theme/global.css';
+
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { ScreenStack } from '@/components/ui/layout/ScreenStack';
+import { ToastHost } from '@/components/ui/layout/ToastHost';
+import { useStartUp } from '@/hooks/useStartUp';
+import { KeyboardProvider } from '@/platform/keyboard';
+import { AppearanceProvider } from '@/providers/AppearanceProvider';
+
+export default function RootLayout(): ReactElement | null {
+  if (!useStartUp()) return null;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <AppearanceProvider>
+          <ScreenStack />
+          <ToastHost />
+        </AppearanceProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

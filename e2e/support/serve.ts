@@ -1,0 +1,4 @@
+import { serveApp } from '../../cli/serve';
+import { PORT, WEB_ROOT } from './site';
+
+void serveApp(WEB_ROOT, PORT);

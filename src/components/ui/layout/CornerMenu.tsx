@@ -1,0 +1,42 @@
+import MoreGlyph from 'lucide-static/icons/ellipsis.svg';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, type View } from 'react-native';
+
+import type { Glyph } from '../primitives/Icon';
+import { IconButton } from '../primitives/IconButton';
+import { Overlay } from '../sheets/Overlay';
+import { MenuPanel, type MenuAnchor, type MenuItem } from './MenuPanel';
+
+interface Props {
+  /** An entry that is `false` is left out. */
+  items: readonly (MenuItem | false)[];
+  label?: string;
+  glyph?: Glyph;
+}
+
+/** The button for secondary actions, and the menu that grows from it. */
+export function CornerMenu({ items, label, glyph = MoreGlyph }: Props): ReactElement {
+  const { t } = useTranslation();
+  const button = useRef<View>(null);
+  const [anchor, setAnchor] = useState<MenuAnchor>();
+  const name = label ?? t('moreActions');
+
+  const open = (): void => {
+    Keyboard.dismiss();
+    button.current?.measureInWindow((x, y, width, height) =>
+      setAnchor({ right: x + width, top: y, bottom: y + height }),
+    );
+  };
+
+  return (
+    <>
+      <IconButton ref={button} label={name} glyph={glyph} aria-expanded={anchor !== undefined} onPress={open} />
+      {anchor && (
+        <Overlay label={name} dims={false} onClose={() => setAnchor(undefined)}>
+          <MenuPanel anchor={anchor} items={items.filter((item) => item !== false)} />
+        </Overlay>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '@/theme/useTheme';
+
+import { AppText } from '../primitives/AppText';
+import { Button } from '../primitives/Button';
+import { showToast, useToast } from './toasts';
+
+const MESSAGE_MS = 4000;
+const WITH_ACTION_MS = 10_000;
+
+/** Under the top bar, where no keyboard, sheet or floating button hides it. */
+export function ToastHost(): ReactElement {
+  const { toast } = useToast();
+  const { shadows } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => showToast(undefined), toast.action ? WITH_ACTION_MS : MESSAGE_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const act = (): void => {
+    showToast(undefined);
+    toast?.action?.onPress();
+  };
+
+  return (
+    <View
+      role="status"
+      pointerEvents="box-none"
+      className="absolute inset-x-0 items-center px-4"
+      style={{ top: insets.top + 56 }}
+    >
+      {toast && (
+        <View
+          pointerEvents={toast.action ? 'auto' : 'none'}
+          className="min-h-12 max-w-[480px] flex-row items-center rounded-2xl border border-outline bg-raised px-1"
+          style={{ boxShadow: shadows.floating }}
+        >
+          <AppText className="shrink px-3 py-2">{toast.message}</AppText>
+          {toast.action && <Button keepsFocus look="plain" label={toast.action.label} onPress={act} />}
+        </View>
+      )}
+    </View>
+  );
+}

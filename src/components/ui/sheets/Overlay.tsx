@@ -1,0 +1,92 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Animated, Modal, Platform, Pressable, StyleSheet } from 'react-native';
+
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { ThemeScope } from '@/theme/ThemeScope';
+import { useTheme } from '@/theme/useTheme';
+
+const OPEN_MS = 160;
+const CLOSE_MS = 130;
+
+interface OverlayControls {
+  /** From 0, closed, to 1. */
+  progress: Animated.Value;
+  /** Closes, and runs `then` once the overlay is gone: iOS shows no dialog or picker until then. */
+  close: (then?: () => void) => void;
+  /** Closes as Escape does, if the overlay allows it. */
+  dismiss: () => void;
+}
+
+const OverlayContext = createContext<OverlayControls | null>(null);
+
+export function useOverlay(): OverlayControls {
+  return useContext(OverlayContext)!;
+}
+
+export interface OverlayProps {
+  /** The parent unmounts the overlay here. */
+  onClose: () => void;
+  /** Return false to stay open after Escape, Back or a tap outside, e.g. to ask about typed text. */
+  canDismiss?: () => boolean;
+  children: ReactNode;
+}
+
+/** The layer under every sheet, dialog and menu. It is open for as long as it is mounted. */
+export function Overlay(props: OverlayProps & { label: string; dims?: boolean }): ReactElement {
+  const { label, dims = true, onClose, canDismiss, children } = props;
+  const { colors } = useTheme();
+  const isStill = useReducedMotion();
+  const [progress] = useState(() => new Animated.Value(0));
+  const [closing, setClosing] = useState<{ then?: () => void }>();
+  const [isGone, setGone] = useState(false);
+
+  useEffect(() => {
+    Animated.timing(progress, {
+      toValue: closing ? 0 : 1,
+      duration: isStill ? 0 : closing ? CLOSE_MS : OPEN_MS,
+      useNativeDriver: Platform.OS !== 'web',
+    }).start(({ finished }) => setGone(finished && closing !== undefined));
+  }, [closing, isStill, progress]);
+
+  const finish = (): void => {
+    onClose();
+    closing?.then?.();
+  };
+  const finishWithoutDismissEvent = useEffectEvent(finish);
+  useEffect(() => {
+    if (isGone && Platform.OS === 'android') finishWithoutDismissEvent();
+  }, [isGone]);
+
+  const close = (then?: () => void): void => setClosing((already) => already ?? { then });
+  const dismiss = (): void => {
+    if (canDismiss?.() ?? true) close();
+  };
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      visible={!isGone}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={dismiss}
+      onDismiss={isGone ? finish : undefined}
+    >
+      <ThemeScope>
+        <Animated.View style={[StyleSheet.absoluteFill, dims && { backgroundColor: colors.scrim, opacity: progress }]}>
+          <Pressable aria-hidden tabIndex={-1} disabled={closing !== undefined} style={{ flex: 1 }} onPress={dismiss} />
+        </Animated.View>
+        <OverlayContext value={{ progress, close, dismiss }}>{children}</OverlayContext>
+      </ThemeScope>
+    </Modal>
+  );
+}

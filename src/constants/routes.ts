@@ -1,0 +1,36 @@
+/** Where the editor puts the caret: a paragraph's index, an offset into it, and how much to select. */
+export interface TextPlace {
+  readonly paragraph: number;
+  readonly offset?: number;
+  readonly length?: number;
+}
+
+const inProject = (projectId: string, ...segments: string[]): string =>
+  ['/project', ...[projectId, ...segments].map(encodeURIComponent)].join('/');
+
+function placeQuery(place?: TextPlace): string {
+  return place ? `?paragraph=${place.paragraph}&offset=${place.offset ?? 0}&length=${place.length ?? 0}` : '';
+}
+
+export const routes = {
+  library: '/',
+  newProject: '/new',
+  trash: '/trash',
+  settings: '/settings',
+  sync: '/sync',
+  import: (intoProjectId?: string): string =>
+    intoProjectId ? `/import?into=${encodeURIComponent(intoProjectId)}` : '/import',
+  outline: (projectId: string): string => inProject(projectId),
+  cards: (projectId: string): string => inProject(projectId, 'cards'),
+  sheets: (projectId: string): string => inProject(projectId, 'sheets'),
+  write: (projectId: string, documentId: string, place?: TextPlace): string =>
+    inProject(projectId, 'write', documentId) + placeQuery(place),
+  export: (projectId: string): string => inProject(projectId, 'export'),
+  history: (projectId: string, documentId: string): string => inProject(projectId, 'history', documentId),
+  styles: (projectId: string): string => inProject(projectId, 'styles'),
+  runningText: (projectId: string, documentId: string): string => inProject(projectId, 'running-text', documentId),
+  details: (projectId: string): string => inProject(projectId, 'details'),
+  sheet: (projectId: string, sheetId: string): string => inProject(projectId, 'sheet', sheetId),
+  sheetTemplate: (projectId: string, templateId: string): string => inProject(projectId, 'sheet-template', templateId),
+  deleted: (projectId: string): string => inProject(projectId, 'deleted'),
+};

@@ -1,0 +1,21 @@
+import { format } from 'date-fns/format';
+import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
+import { enUS } from 'date-fns/locale/en-US';
+import { es } from 'date-fns/locale/es';
+import { fr } from 'date-fns/locale/fr';
+import type { TFunction } from 'i18next';
+
+const LOCALES = { en: enUS, fr, es };
+const MINUTE_MS = 60_000;
+
+const localeOf = (language: string): typeof enUS => LOCALES[language as keyof typeof LOCALES] ?? enUS;
+
+/** "3 hours ago". Pass `i18n` from `useTranslation`. */
+export function timeAgo(time: string | number, i18n: { language: string; t: TFunction }): string {
+  if (Date.now() - new Date(time).getTime() < MINUTE_MS) return i18n.t('justNow');
+  return formatDistanceToNowStrict(time, { addSuffix: true, locale: localeOf(i18n.language) });
+}
+
+export function dateAndTime(time: string | number, { language }: { language: string }): string {
+  return format(time, 'PPp', { locale: localeOf(language) });
+}

@@ -1,0 +1,1 @@
+export const commentsStrings = {} as const;

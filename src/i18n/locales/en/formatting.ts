@@ -1,0 +1,1 @@
+export const formattingStrings = {} as const;

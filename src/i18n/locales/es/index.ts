@@ -1,0 +1,27 @@
+import { cardsStrings } from './cards';
+import { commentsStrings } from './comments';
+import { commonStrings } from './common';
+import { exportStrings } from './export';
+import { formattingStrings } from './formatting';
+import { importStrings } from './import';
+import { libraryStrings } from './library';
+import { outlineStrings } from './outline';
+import { settingsStrings } from './settings';
+import { sheetsStrings } from './sheets';
+import { syncStrings } from './sync';
+import { writingStrings } from './writing';
+
+export const es = {
+  common: commonStrings,
+  library: libraryStrings,
+  settings: settingsStrings,
+  import: importStrings,
+  export: exportStrings,
+  writing: writingStrings,
+  sync: syncStrings,
+  cards: cardsStrings,
+  outline: outlineStrings,
+  sheets: sheetsStrings,
+  comments: commentsStrings,
+  formatting: formattingStrings,
+};

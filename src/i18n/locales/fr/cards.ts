@@ -1,0 +1,4 @@
+import type { Translation } from '../../translation';
+import type { cardsStrings as english } from '../en/cards';
+
+export const cardsStrings: Translation<typeof english> = {};

@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+
+import { LANGUAGES, PROJECT_KINDS } from '@/core/model/project';
+
+const STORAGE_KEY = 'foolscap.settings';
+
+// Each value falls back alone, so one bad value costs no other.
+const settingsSchema = z.object({
+  authorName: z.string().catch(''),
+  language: z.enum(['device', ...LANGUAGES]).catch('device'),
+  defaultTemplate: z.enum(PROJECT_KINDS).catch('manuscript'),
+  crashReports: z.boolean().catch(false),
+  theme: z.enum(['dark', 'light', 'device']).catch('dark'),
+  /** The size of reflowed text in the editor, as a multiple of the usual one. */
+  textScale: z.number().positive().catch(1),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const settingsStore = createStore<Settings>(() => settingsSchema.parse({}));
+
+export async function loadSettings(): Promise<void> {
+  const stored = await AsyncStorage.getItem(STORAGE_KEY);
+  settingsStore.setState(settingsSchema.parse(JSON.parse(stored ?? '{}')));
+}
+
+/** Takes effect at once, and rejects if it could not be stored. */
+export async function saveSettings(change: Partial<Settings>): Promise<void> {
+  settingsStore.setState(change);
+  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(settingsStore.getState()));
+}

@@ -1,0 +1,34 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { changeLanguage } from 'i18next';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { useLanguage } from '@/hooks/useLanguage';
+import { useSettings } from '@/hooks/useSettings';
+import '@/i18n';
+import { tellSystemLanguage, tellSystemScheme } from '@/platform/appearance';
+import { ThemeScope } from '@/theme/ThemeScope';
+import { ThemeContext, THEMES } from '@/theme/useTheme';
+
+/** Applies the chosen theme and language to everything inside it. */
+export function AppearanceProvider({ children }: { children: ReactNode }): ReactElement {
+  const chosen = useSettings((settings) => settings.theme);
+  const deviceScheme = useColorScheme() === 'light' ? 'light' : 'dark';
+  const theme = THEMES[chosen === 'device' ? deviceScheme : chosen];
+  const language = useLanguage();
+
+  useLayoutEffect(() => tellSystemScheme(chosen), [chosen]);
+  useLayoutEffect(() => void setBackgroundColorAsync(theme.colors.screen), [theme]);
+  useLayoutEffect(() => {
+    void changeLanguage(language);
+    tellSystemLanguage?.(language);
+  }, [language]);
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+      <ThemeScope>{children}</ThemeScope>
+    </ThemeContext>
+  );
+}
