@@ -1,0 +1,36 @@
+import type { Alignment, FontKey } from '../../model/paragraph';
+import type { PageSetup, Paper } from '../../model/styles';
+
+export const POINTS_PER_LINE = 12;
+export const POINTS_PER_INCH = 72;
+
+export const PAPER_INCHES: Readonly<Record<Paper, { width: number; height: number }>> = {
+  letter: { width: 8.5, height: 11 },
+  a4: { width: 8.27, height: 11.69 },
+};
+
+/** A script's right margin is measured on Letter whatever its paper, so that its lines do not change. */
+export function rightMarginOf({ rightIn }: PageSetup): number {
+  return PAPER_INCHES.letter.width - rightIn;
+}
+
+export const ALIGNMENT_NAMES: Readonly<Record<Alignment, string>> = { left: 'Left', center: 'Center', right: 'Right' };
+
+export const FONT_NAMES: Readonly<Record<FontKey, string>> = {
+  'courier-prime': 'Courier Prime',
+  cousine: 'Cousine',
+  tinos: 'Times New Roman',
+  arimo: 'Arial',
+};
+
+/** Final Draft has no unprinted text that every version hides, so ours travels as script notes of these types. */
+export const UNPRINTED_NOTE_TYPES: Readonly<Record<string, string | undefined>> = {
+  section: 'Outline section',
+  synopsis: 'Outline synopsis',
+  boneyard: 'Omitted text',
+};
+
+/** Keeps a sum such as 7.5 - 5.3 from becoming 2.2000000000000002. */
+export function roundInches(inches: number): number {
+  return Math.round(inches * 1000) / 1000 + 0;
+}

@@ -1,0 +1,32 @@
+import { createParagraph } from '../../model/paragraph';
+import { standardStyleSheet } from '../../model/templates';
+import type { ReadContext, ReadResult } from '../format';
+import { importedProject, type ImportedDocument } from '../importedProject';
+import { UnreadableFile } from '../unreadable';
+import { childOf, parseXmlInSlices } from '../xml';
+import { readRunningText } from './readRunningText';
+import { readScript } from './readScript';
+import { readStyles } from './readStyles';
+import { readTitlePage } from './readTitlePage';
+
+const XML_SHARE = 0.7;
+
+export async function readFdx(text: string, context: ReadContext): Promise<ReadResult> {
+  const root = await parseXmlInSlices(text, (progress) => context.pause(progress * XML_SHARE));
+  const content = childOf(root, 'Content');
+  if (root.name !== 'FinalDraft' || !content) throw new UnreadableFile('damaged', 'The XML holds no script.');
+
+  const styles = readStyles(root, standardStyleSheet('screenplay', context.language, context.env.newId()));
+  const pause = (progress: number): Promise<void> => context.pause(XML_SHARE + progress * (1 - XML_SHARE));
+  const { cards, simplified, ...script } = await readScript(root, content, styles, { ...context, pause });
+  const { front, further } = readTitlePage(root);
+  const documents: ImportedDocument[] = [
+    { ...script, header: readRunningText(root, 'Header'), footer: readRunningText(root, 'Footer') },
+  ];
+  if (further.length > 0) {
+    documents.push({ kind: 'note', paragraphs: further.map((line) => createParagraph('body', line)) });
+    simplified.add('long-text');
+  }
+  const styleSheet = styles.sheet();
+  return importedProject(context, { kind: 'screenplay', ...front, styleSheet, documents, cards, simplified });
+}

@@ -1,0 +1,125 @@
+import sortedLastIndex from 'lodash/sortedLastIndex';
+
+import type { ImportedCard } from '../../cards/importedCard';
+import type { Comment } from '../../model/document';
+import { createParagraph, plainText, type Paragraph } from '../../model/paragraph';
+import type { ReadContext, Simplification } from '../format';
+import { childOf, childrenOf, textOf, type XmlElement } from '../xml';
+import { UNPRINTED_NOTE_TYPES } from './elements';
+import { flagOf } from './readAttributes';
+import { linesOf, ownText, readParagraph } from './readParagraph';
+import type { ElementStyles } from './readStyles';
+
+const PARAGRAPHS_PER_PAUSE = 500;
+
+export interface Script {
+  readonly id: string;
+  readonly paragraphs: Paragraph[];
+  readonly comments: Comment[];
+  readonly cards: ImportedCard[];
+  readonly simplified: Set<Simplification>;
+}
+
+const named = (name: string | undefined, text: string): string => [name?.trim(), text].filter(Boolean).join(': ');
+const noteText = (note: XmlElement): string => named(note.attributes.Name, linesOf(note));
+
+/** Unprinted text of ours that was exported as a note. */
+function unprintedParagraph(note: XmlElement): Paragraph | undefined {
+  const { Type: type, Name: name = '' } = note.attributes;
+  const style = type && Object.keys(UNPRINTED_NOTE_TYPES).find((key) => UNPRINTED_NOTE_TYPES[key] === type);
+  if (!style) return undefined;
+  return createParagraph(style, linesOf(note), style === 'section' ? { level: Math.max(name.length, 1) } : undefined);
+}
+
+/** What each character goes through in a scene. */
+function arcBeats(properties: XmlElement | undefined): string[] {
+  return childrenOf(childOf(properties, 'SceneArcBeats')).flatMap((beat) => {
+    const text = linesOf(beat) || textOf(beat).trim();
+    return text === '' ? [] : [named(beat.attributes.Name, text)];
+  });
+}
+
+/** The paragraphs in reading order, with dual dialogue out of its wrapper. */
+function* flattened(content: XmlElement): Generator<[XmlElement, Partial<Paragraph>?]> {
+  for (const element of childrenOf(content, 'Paragraph')) {
+    const speeches = childrenOf(childOf(element, 'DualDialogue'), 'Paragraph');
+    if (speeches.length === 0 || ownText(element).trim() !== '') yield [element];
+    const rightCue = speeches.filter(({ attributes }) => attributes.Type?.toLowerCase() === 'character')[1];
+    for (const inner of speeches) {
+      if (inner !== speeches[0]) yield [inner, inner === rightCue ? { dual: true } : undefined];
+      else {
+        const notes = ownText(element).trim() === '' ? childrenOf(element, 'ScriptNote') : [];
+        const opener = { ...inner, children: [...notes, ...inner.children] };
+        yield [opener, flagOf(element, 'StartsNewPage') ? { pageBreakBefore: true } : undefined];
+      }
+    }
+  }
+}
+
+export async function readScript(
+  root: XmlElement,
+  content: XmlElement,
+  styles: ElementStyles,
+  { env, pause }: ReadContext,
+): Promise<Script> {
+  const script: Script = { id: env.newId(), paragraphs: [], comments: [], cards: [], simplified: new Set() };
+  const { paragraphs, comments, cards } = script;
+  const createdAt = env.now().toISOString();
+  const anchors = new Map<number, string[]>();
+  const starts: number[] = [];
+  let length = 0;
+
+  const addComment = (text: string, index: number): void => {
+    if (text === '') return;
+    const id = env.newId();
+    const quotation = paragraphs[index] ? plainText(paragraphs[index]) : '';
+    comments.push({ id, text, quotation, resolved: false, createdAt });
+    if (!anchors.get(index)?.push(id)) anchors.set(index, [id]);
+  };
+  const addParagraph = (paragraph: Paragraph): void => {
+    paragraphs.push(paragraph);
+    starts.push(length);
+    length += plainText(paragraph).length + 1;
+  };
+  /** Puts the unprinted text among the notes in its place, and returns the true notes. */
+  const restoreUnprinted = (notes: XmlElement[]): XmlElement[] =>
+    notes.filter((note) => {
+      const unprinted = unprintedParagraph(note);
+      if (unprinted) addParagraph(unprinted);
+      return !unprinted;
+    });
+
+  const elements = [...flattened(content)];
+  for (const [index, [element, attributes]] of elements.entries()) {
+    if (index % PARAGRAPHS_PER_PAUSE === 0) await pause(index / elements.length);
+    const notes = restoreUnprinted(childrenOf(element, 'ScriptNote'));
+    const paragraph = readParagraph(element, styles, script.simplified);
+    const properties = childOf(element, 'SceneProperties');
+    const summary = linesOf(childOf(properties, 'Summary'));
+    const { Title: title = '', Color: color } = properties?.attributes ?? {};
+    const hasCard = summary !== '' || title.trim() !== '' || /^#(?!(?:f+|0+)$)/i.test(color ?? '');
+    const id = hasCard && paragraph.style === 'scene-heading' ? env.newId() : undefined;
+    const heading = plainText(paragraph).toUpperCase();
+    if (hasCard) cards.push({ title: title.trim() || heading, summary, color, documentId: script.id, sceneId: id });
+    addParagraph({ ...paragraph, ...attributes, ...(id && { id }) });
+    for (const text of [...notes.map(noteText), ...arcBeats(properties)]) addComment(text, paragraphs.length - 1);
+  }
+
+  for (const note of childrenOf(childOf(root, 'ScriptNotes'), 'ScriptNote')) {
+    const offset = parseInt(note.attributes.Range ?? '', 10);
+    addComment(noteText(note), Number.isNaN(offset) ? -1 : sortedLastIndex(starts, offset) - 1);
+  }
+  for (const note of restoreUnprinted(childrenOf(childOf(root, 'UnanchoredScriptNotes'), 'ScriptNote'))) {
+    addComment(noteText(note), -1);
+  }
+  for (const beat of childrenOf(childOf(root, 'ListItems'), 'ListItem')) {
+    const { Title: title = '', Color: color } = beat.attributes;
+    cards.push({ title, summary: linesOf(childOf(beat, 'Content')), color });
+  }
+  for (const [index, ids] of anchors) {
+    const paragraph = paragraphs[index];
+    ids.sort();
+    if (paragraph) paragraphs[index] = { ...paragraph, runs: paragraph.runs.map((run) => ({ ...run, comments: ids })) };
+  }
+  return script;
+}

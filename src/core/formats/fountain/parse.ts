@@ -1,0 +1,96 @@
+import { isPrinted } from '../../model/elements';
+import type { Paragraph } from '../../model/paragraph';
+import { splitAsides, toLine, type Line } from './asides';
+import { classify, classifyInSpeech, isGap, isPageBreak, type Element } from './classify';
+import { ScriptBuilder, type NoteTaker } from './ScriptBuilder';
+import { HELD_LINE } from './syntax';
+
+const LINES_PER_SLICE = 4000;
+const SPEECH_STYLES: ReadonlySet<string> = new Set(['character', 'parenthetical', 'dialogue']);
+const printsOnPage = (style: string): boolean => isPrinted({ style, runs: [] });
+
+/** Consecutive lines of action, of centred text or of dialogue are one paragraph. */
+function continues(element: Element, open: Element | undefined): boolean {
+  const joins = element.style === 'action' || element.style === 'dialogue';
+  return joins && element.style === open?.style && element.attributes === open.attributes;
+}
+
+function hasTextBelow(lines: readonly Line[], index: number): boolean {
+  let next = index + 1;
+  while (lines[next]?.text === '' && lines[next].lead !== '') next++;
+  const line: Line | undefined = lines[next];
+  return (
+    line !== undefined && (line.text === '' ? line.raw === HELD_LINE && !isGap(lines[next + 1]) : !isPageBreak(line))
+  );
+}
+
+function actionGoesOn(lines: readonly Line[], index: number): boolean {
+  if (isGap(lines[index])) return false;
+  const neighbours = { gapAbove: true, gapBelow: isGap(lines[index + 1]), textBelow: hasTextBelow(lines, index) };
+  return classify(lines[index], neighbours).style === 'action';
+}
+
+/** Reads the lines of a script's body, yielding its progress now and then. */
+export function* parseLines(lines: readonly Line[], script: ScriptBuilder): Generator<number, Paragraph[]> {
+  /** The element of the line above, unless there is a gap. */
+  let open: Element | undefined;
+  let inSpeech = false;
+  let breaksPage = false;
+
+  for (let index = 0; index < lines.length; index++) {
+    if (index % LINES_PER_SLICE === LINES_PER_SLICE - 1) yield index / lines.length;
+    const line = lines[index];
+    const next: Line | undefined = lines[index + 1];
+    const { text, lead, trail } = line;
+
+    if (text === '' && lead !== '') {
+      if (open?.style === 'action' && actionGoesOn(lines, index + 1)) {
+        script.addLine(lead);
+        continue;
+      }
+      const hasBoneyard = script.addLoneAsides(lead);
+      if (hasBoneyard || !inSpeech) open = undefined;
+      continue;
+    }
+    const holdsSpeech = inSpeech && line.raw === HELD_LINE && !isGap(next);
+    if ((text === '' && !holdsSpeech) || isPageBreak(line)) {
+      breaksPage ||= text !== '';
+      script.addLoneAsides(lead + trail.replace(/\s/g, ''));
+      open = undefined;
+      inSpeech = false;
+      continue;
+    }
+
+    const gapAbove = !open || !printsOnPage(open.style);
+    const element: Element = inSpeech
+      ? classifyInSpeech(line)
+      : classify(line, { gapAbove, gapBelow: isGap(next), textBelow: hasTextBelow(lines, index) });
+    const printed = printsOnPage(element.style);
+    if (continues(element, open)) script.breakLine();
+    else {
+      // Lyrics have no space above them in a speech, but a verse on its own needs some.
+      const opensVerse = element.style === 'lyrics' && !inSpeech && open?.style !== 'lyrics';
+      const attributes = opensVerse ? { spaceBeforeLines: 1 } : element.attributes;
+      script.open(element.style, printed && breaksPage ? { ...attributes, pageBreakBefore: true } : attributes);
+      breaksPage &&= !printed;
+    }
+    script.addLine(lead + element.markup + trail);
+    open = element;
+    if (printed && element.style !== 'lyrics') inSpeech = SPEECH_STYLES.has(element.style);
+  }
+  return script.finish();
+}
+
+export function prepareLines(source: string, takeNote?: NoteTaker): { lines: Line[]; script: ScriptBuilder } {
+  const { text, asides } = splitAsides(source);
+  return { lines: text.split('\n').map(toLine), script: new ScriptBuilder(asides, takeNote) };
+}
+
+/** The paragraphs of some Fountain with no title page, such as pasted text. Its notes stay in place, unprinted. */
+export function parseFountain(source: string): Paragraph[] {
+  const { lines, script } = prepareLines(source.replace(/\r\n?/g, '\n'));
+  const parsing = parseLines(lines, script);
+  let step = parsing.next();
+  while (!step.done) step = parsing.next();
+  return step.value;
+}

@@ -1,0 +1,53 @@
+import type { ImportedCard } from '../../cards/importedCard';
+import { anchorsOf } from '../../model/comments';
+import type { Environment } from '../../model/environment';
+import { plainText, type Paragraph } from '../../model/paragraph';
+import { scenesOf } from '../../model/scenes';
+import type { ReadContext, ReadResult } from '../format';
+import { importedProject } from '../importedProject';
+import { parseLines, prepareLines } from './parse';
+import { readTitlePage } from './titlePage';
+
+/** Makes a card of each scene's synopsis, and gives that scene's heading an id, in place. */
+function linkSynopses(env: Environment, paragraphs: Paragraph[], documentId: string): ImportedCard[] {
+  if (!paragraphs.some(({ style }) => style === 'synopsis')) return [];
+  return scenesOf([...paragraphs]).flatMap(({ heading, start, end }) => {
+    const lines: string[] = [];
+    // A synopsis under a section is the section's.
+    for (let index = start; index < end && paragraphs[index].style !== 'section'; index++) {
+      if (paragraphs[index].style === 'synopsis') lines.push(plainText(paragraphs[index]));
+    }
+    const summary = lines.join('\n').trim();
+    if (summary === '') return [];
+    const sceneId = env.newId();
+    paragraphs[start] = { ...paragraphs[start], id: sceneId };
+    return [{ title: heading.toUpperCase(), summary, documentId, sceneId }];
+  });
+}
+
+export async function readFountain(text: string, context: ReadContext): Promise<ReadResult> {
+  const { env, pause } = context;
+  const notes = new Map<string, string>();
+  const { lines, script } = prepareLines(text, (note) => {
+    const id = env.newId();
+    notes.set(id, note);
+    return id;
+  });
+  const front = readTitlePage(lines);
+  for (const { raw } of lines.splice(0, front?.end ?? 0)) script.addLoneAsides(raw.replace(/[^\x01\x02]/g, ''));
+
+  const parsing = parseLines(lines, script);
+  let step = parsing.next();
+  for (; !step.done; step = parsing.next()) await pause(step.value);
+  const paragraphs = step.value;
+
+  const id = env.newId();
+  const cards = linkSynopses(env, paragraphs, id);
+  const createdAt = env.now().toISOString();
+  const comments = [...notes].map(([noteId, note]) => {
+    const quotation = anchorsOf(paragraphs).get(noteId)?.text ?? '';
+    return { id: noteId, text: note, quotation, resolved: false, createdAt };
+  });
+  const documents = [{ id, paragraphs, comments }];
+  return importedProject(context, { kind: 'screenplay', ...front?.findings, documents, cards });
+}

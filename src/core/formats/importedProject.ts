@@ -1,0 +1,59 @@
+import { addImportedCards, type ImportedCard } from '../cards/importedCard';
+import { oneLine, shorten } from '../cards/shorten';
+import { createDocument, createProject, EMPTY_TITLE_PAGE } from '../model/create';
+import type { Document } from '../model/document';
+import { NAME_LIMIT } from '../model/names';
+import { createParagraph } from '../model/paragraph';
+import type { Project, ProjectKind, TitlePage } from '../model/project';
+import type { StyleSheet } from '../model/styles';
+import type { ReadContext, ReadResult, Simplification } from './format';
+
+export type ImportedDocument = Partial<Document>;
+
+/** What a reader found in a file. Titles may be blank or of any length. */
+export interface Findings {
+  readonly kind: ProjectKind;
+  readonly title?: string;
+  readonly author?: string;
+  /** Given only when the file has one: the project then exports with it. */
+  readonly titlePage?: Partial<TitlePage>;
+  readonly styleSheet?: StyleSheet;
+  /** One with no title takes the project's, and does not print it. */
+  readonly documents: readonly ImportedDocument[];
+  readonly cards?: readonly ImportedCard[];
+  readonly simplified?: Iterable<Simplification>;
+}
+
+function titledDocument({ env }: ReadContext, project: Project, found: ImportedDocument): Document {
+  const whole = oneLine(found.title ?? '');
+  if (whole === '' && found.kind !== 'note') {
+    return createDocument(env, project, { ...found, title: project.title, printsTitle: false });
+  }
+  const document = createDocument(env, project, { ...found, title: shorten(whole, NAME_LIMIT) });
+  if (document.title === whole) return document;
+  // A title too long for the outline opens the text instead, whole.
+  const heading = createParagraph(document.printsTitle ? 'chapter-heading' : 'heading', whole);
+  return { ...document, printsTitle: false, paragraphs: [heading, ...document.paragraphs] };
+}
+
+/** Makes a valid project of what a reader found, with at least one chapter or script, and cuts no text. */
+export function importedProject(context: ReadContext, found: Findings): ReadResult {
+  const wholeTitle = found.title?.trim() ?? '';
+  const title = shorten(oneLine(wholeTitle) || oneLine(context.fallbackTitle), NAME_LIMIT);
+  const empty = createProject(context.env, {
+    kind: found.kind,
+    title,
+    author: oneLine(found.author ?? ''),
+    language: context.language,
+    titlePage: { ...EMPTY_TITLE_PAGE, ...found.titlePage, title: wholeTitle === title ? '' : wholeTitle },
+    ...(found.styleSheet && { styleSheet: found.styleSheet }),
+  });
+  const hasStory = found.documents.some(({ kind }) => kind !== 'note');
+  const documents = [...(hasStory ? [] : [{}]), ...found.documents].map((one) => titledDocument(context, empty, one));
+  const exportOptions = { ...empty.exportOptions, titlePage: found.titlePage !== undefined };
+  const filled = { ...empty, documents, exportOptions };
+  const { project, hasLongText } = addImportedCards(context.env, filled, found.cards ?? []);
+  const simplified = new Set(found.simplified);
+  if (hasLongText) simplified.add('long-text');
+  return { project, images: new Map(), simplified: [...simplified] };
+}
