@@ -1,0 +1,47 @@
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { DragContext } from './dragState';
+import type { Point } from './slots';
+
+/** What the finger and the lifted item share with the UI thread. */
+export interface Grip {
+  /** The finger, within the list's frame. */
+  readonly finger: SharedValue<Point>;
+  /** The finger, within the lifted item. */
+  readonly hold: SharedValue<Point>;
+  /** From 0, at rest, to 1, fully lifted. */
+  readonly lift: SharedValue<number>;
+}
+
+interface Props {
+  readonly grip: Grip;
+  readonly isGrid: boolean;
+  readonly renderAt: (index: number) => ReactNode;
+}
+
+/** The copy that follows the finger. It is outside the list, whose cells are recycled as it scrolls. */
+export function LiftedItem({ grip: { finger, hold, lift }, isGrid, renderAt }: Props): ReactElement | null {
+  const store = useContext(DragContext);
+  const from = useStore(store, (drag) => drag?.from);
+  const width = useStore(store, (drag) => drag?.slots.at(drag.from).width);
+  const position = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: finger.get().x - hold.get().x },
+      { translateY: finger.get().y - hold.get().y },
+      { scale: 1 + lift.get() * (isGrid ? 0.06 : 0.02) },
+      { rotate: `${isGrid ? lift.get() * -2 : 0}deg` },
+    ],
+  }));
+  if (from === undefined) return null;
+  return (
+    <Animated.View
+      aria-hidden
+      testID="lifted-item"
+      style={[{ position: 'absolute', left: 0, top: 0, width, pointerEvents: 'none' }, position]}
+    >
+      {renderAt(from)}
+    </Animated.View>
+  );
+}

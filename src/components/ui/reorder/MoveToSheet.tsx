@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { AppText } from '../primitives/AppText';
+import { ClosingButton } from '../sheets/ClosingButton';
+import { Sheet } from '../sheets/Sheet';
+import { PlaceList } from './PlaceList';
+
+interface Props<Item> {
+  /** The moved item and its siblings, in order. */
+  items: readonly Item[];
+  moved: Item;
+  keyOf: (item: Item) => string;
+  labelOf: (item: Item) => string;
+  /** The number that the list shows for an item, when that is not its place among `items`. */
+  numberOf?: (item: Item) => number | undefined;
+  onMove: (moved: Item, neighbour: Item) => void;
+  onClose: () => void;
+}
+
+/** Reordering without a drag: for keyboards, screen readers and long distances. */
+export function MoveToSheet<Item>(props: Props<Item>): ReactElement {
+  const { items, moved, keyOf, labelOf, numberOf, onMove, onClose } = props;
+  const { t } = useTranslation('cards');
+  const name = labelOf(moved);
+  const from = items.findIndex((item) => keyOf(item) === keyOf(moved));
+  const last = items.length - 1;
+
+  const moveTo = (index: number) => (): void => {
+    if (index === from) return;
+    onMove(moved, items[index]);
+    AccessibilityInfo.announceForAccessibility(t('move.done', { name, position: index + 1, total: items.length }));
+  };
+  const places = items.map((item, index) => ({
+    label: labelOf(item),
+    number: numberOf?.(item) ?? index + 1,
+    isCurrent: index === from,
+    onChoose: moveTo(index),
+  }));
+
+  return (
+    <Sheet tall title={t('move.title')} onClose={onClose}>
+      <View className="gap-3 px-6 pb-3">
+        <AppText color="soft" numberOfLines={3}>
+          {t('move.hint', { name })}
+        </AppText>
+        <View className="flex-row flex-wrap gap-3">
+          <ClosingButton
+            className="grow"
+            look="outlined"
+            label={t('move.first')}
+            disabled={from === 0}
+            onClosed={moveTo(0)}
+          />
+          <ClosingButton
+            className="grow"
+            look="outlined"
+            label={t('move.last')}
+            disabled={from === last}
+            onClosed={moveTo(last)}
+          />
+        </View>
+      </View>
+      <PlaceList places={places} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,109 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { guardDrag } from '@/platform/dragGuard';
+import { haptics } from '@/platform/haptics';
+
+import { startDrag, type DragSession } from './dragSession';
+import { createDragStore, DragContext } from './dragState';
+import { LiftedItem } from './LiftedItem';
+import { ShiftingCell } from './ShiftingCell';
+import { NO_SHIFT, type Point } from './slots';
+import { useDragGesture } from './useDragGesture';
+import { useReadingOrder } from './useReadingOrder';
+
+interface Props<Item> {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  /** Items space themselves with their own padding. In a grid they are all of one height. */
+  renderItem: (item: Item) => ReactElement | null;
+  /** `moved` takes the place of `neighbour`, as in `moveOnto`. */
+  onMove: (moved: Item, neighbour: Item) => void;
+  /** An item moves only among those of its own group, and not at all when that is `null`. */
+  groupOf?: (item: Item) => string | null;
+  /** Cells are recycled among items of one type. */
+  typeOf?: (item: Item) => string;
+  columns?: number;
+  header?: ReactElement;
+  footer?: ReactElement;
+  empty?: ReactElement;
+  paddingHorizontal?: number;
+  paddingBottom?: number;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+const oneGroup = (): string => '';
+// Following the first visible item would scroll the list whenever that item is moved.
+const STAY_PUT = { disabled: true };
+
+/** A virtualised list or grid whose items are dragged by a long press, or at once with a mouse. */
+export function ReorderableList<Item>({ ref, ...props }: Props<Item>): ReactElement {
+  const { items, keyOf, renderItem, onMove, groupOf = oneGroup, typeOf, header, footer, empty } = props;
+  const { columns = 1, paddingHorizontal = 0, paddingBottom = 0 } = props;
+  const list = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle(ref, () => list.current!);
+  const [frame, setFrame] = useState<View | null>(null);
+  const [store] = useState(createDragStore);
+  const [finger, hold, lift] = [useSharedValue(NO_SHIFT), useSharedValue(NO_SHIFT), useSharedValue(0)];
+  const grip = useMemo(() => ({ finger, hold, lift }), [finger, hold, lift]);
+
+  const session = useRef<DragSession>(undefined);
+  const current = { store, grip, items, columns, paddingHorizontal, paddingBottom, groupOf, onMove };
+  const latest = useRef(current);
+  useLayoutEffect(() => {
+    latest.current = current;
+  });
+  const onLift = useCallback((point: Point) => {
+    if (!list.current || latest.current.store.getState()) return;
+    session.current = startDrag({ ...latest.current, list: list.current, onStep: haptics.select }, point);
+    if (session.current) haptics.tap();
+  }, []);
+  const onRelease = useCallback((dropped: boolean) => session.current?.[dropped ? 'drop' : 'cancel'](), []);
+  const gesture = useDragGesture(finger, onLift, onRelease);
+
+  const order = useMemo(() => items.map(keyOf).join(), [items, keyOf]);
+  useLayoutEffect(() => () => session.current?.cancel(), [order, columns]);
+  useEffect(() => (frame ? guardDrag(frame, () => store.getState() !== null) : undefined), [frame, store]);
+  const onRecycled = useReadingOrder(frame, items, store);
+
+  const renderCell = useCallback(({ item }: { item: Item }) => renderItem(item), [renderItem]);
+  const padding = useMemo(() => ({ paddingHorizontal, paddingBottom }), [paddingHorizontal, paddingBottom]);
+  return (
+    <DragContext value={store}>
+      <GestureDetector gesture={gesture} touchAction="manipulation">
+        <View ref={setFrame} collapsable={false} style={{ flex: 1 }}>
+          <FlashList
+            ref={list}
+            data={items}
+            numColumns={columns}
+            keyExtractor={keyOf}
+            getItemType={typeOf}
+            renderItem={renderCell}
+            CellRendererComponent={ShiftingCell}
+            ListHeaderComponent={header}
+            ListFooterComponent={footer}
+            ListEmptyComponent={empty}
+            contentContainerStyle={padding}
+            maintainVisibleContentPosition={STAY_PUT}
+            keyboardShouldPersistTaps="handled"
+            onCommitLayoutEffect={onRecycled}
+          />
+          <LiftedItem grip={grip} isGrid={columns > 1} renderAt={(index) => items[index] && renderItem(items[index])} />
+        </View>
+      </GestureDetector>
+    </DragContext>
+  );
+}

@@ -1,0 +1,44 @@
+import { useContext, type ComponentProps, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+
+import { DragContext, SETTLE_MS, type Drag } from './dragState';
+import { NO_SHIFT, shiftOf } from './slots';
+
+export const CELL_TEST_ID = 'list-cell';
+
+interface Props extends ComponentProps<typeof View> {
+  readonly index: number;
+}
+
+/** A cell of the list, which makes way for the dragged item. The lifted one stays as a faint mark of where it lands. */
+export function ShiftingCell({ index, children, ...cell }: Props): ReactElement {
+  const reducedMotion = useReducedMotion();
+  const { x, y, lifted, dragging } = useStore(
+    useContext(DragContext),
+    useShallow((drag: Drag | null) => ({
+      ...(drag ? shiftOf(drag.slots, index, drag.from, drag.to) : NO_SHIFT),
+      lifted: drag?.from === index,
+      dragging: drag !== null,
+    })),
+  );
+  return (
+    <View testID={CELL_TEST_ID} {...cell}>
+      <Animated.View
+        style={{
+          opacity: lifted ? 0.25 : 1,
+          transform: [{ translateX: x }, { translateY: y }],
+          transitionProperty: 'transform',
+          // At the drop the slots themselves change, so the shift must vanish at once.
+          transitionDuration: dragging && !reducedMotion ? SETTLE_MS : 0,
+        }}
+      >
+        {children}
+      </Animated.View>
+    </View>
+  );
+}
