@@ -1,0 +1,41 @@
+const NUMBER_WORDS = [
+  'one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|(?:thir|four|fif|six|seven|eigh|nine)teen(?:th)?',
+  '(?:twen|thir|for|fif|six|seven|eigh|nine)t(?:y|ieth)|hundred|first|second|third|(?:four|fif|six|seven|eigh|nin|ten)th|last',
+  'une?|deux|trois|quatre|cinq|sept|huit|neuf|dix|onze|douze|treize|quatorze|quinze|seize|vingts?|trente',
+  '(?:quar|cinqu|soix)ante|cent|premi(?:er|ère)|dernier|[a-z]+ième',
+  'uno|dos|tres|cuatro|cinco|seis|siete|ocho|nueve|diez|once|doce|trece|catorce|quince|(?:dieci|veinti)[a-zéó]+|veinte',
+  'treinta|(?:cuar|cincu|ses|set|och|nov)enta|cien|(?:primer|segund|tercer|cuart|quint|sext|séptim|octav|noven|décim|últim)[oa]',
+].join('|');
+const NUMBER = `(?:\\d{1,4}(?:er)?|(?=[clxvi])c{0,3}(?:xc|xl|l?x{0,3})(?:ix|iv|v?i{0,3})|(?:the )?(?:${NUMBER_WORDS})(?:(?:[- ](?:and|et|y))?[- ](?:${NUMBER_WORDS})){0,3})`;
+const ENDS_WORD = "(?![a-zà-ÿ\\d'’])";
+
+const CHAPTER = new RegExp(`^(?:chapter|chapitre|cap[ií]tulo)\\s+${NUMBER}${ENDS_WORD}`, 'i');
+const DIVISION = new RegExp(
+  `^(?:(?:part|partie|parte|book|livre|libro)\\s+${NUMBER}|${NUMBER} (?:partie|parte)|prolog(?:ue|o)|prólogo|[eé]pilogue|ep[ií]logo)${ENDS_WORD}`,
+  'i',
+);
+const LONGEST_CHAPTER_HEADING = 400;
+const LONGEST_SHORT_HEADING = 80;
+
+/** The words that number a chapter heading, such as "chapter 12", or nothing for other text. */
+export function chapterLabel(text: string): string | undefined {
+  if (text.length > LONGEST_CHAPTER_HEADING) return undefined;
+  const line = text.trim();
+  const isShort = line.length <= LONGEST_SHORT_HEADING;
+  const label = (CHAPTER.exec(line) ?? (isShort ? DIVISION.exec(line) : null))?.[0];
+  if (label === undefined) return undefined;
+  const rest = line.slice(label.length);
+  if (/^\s*(?:$|[.:—–-](?!\d))/.test(rest)) return label.toLowerCase();
+  // "Chapter 3 The Wreck" is a heading, and "Chapter 3 was the hardest." is a sentence.
+  const [, initial = ''] = /^\s+["“«¿¡(]?(.)/.exec(rest) ?? [];
+  return isShort && initial !== initial.toLowerCase() && !/[a-zà-ÿ][.,;]$/.test(rest) ? label.toLowerCase() : undefined;
+}
+
+export function isChapterHeading(text: string): boolean {
+  return chapterLabel(text) !== undefined;
+}
+
+/** A line of `#`, asterisks or the like, and nothing else. */
+export function isSceneBreak(text: string): boolean {
+  return text.length <= 80 && /^(?:[#*⁂]+|[~•·-]{3,})$/.test(text.replace(/\s/g, ''));
+}
