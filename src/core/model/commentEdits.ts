@@ -83,3 +83,8 @@ export const anchoredComments = memoizeByIdentity(({ id, comments, paragraphs }:
     .map((comment) => ({ documentId: id, comment, anchor: anchors.get(comment.id) }))
     .sort((a, b) => start(a) - start(b));
 });
+
+export function findComment(project: Project, { documentId, commentId }: CommentAddress): AnchoredComment | undefined {
+  const document = findDocument(project, documentId);
+  return document && anchoredComments(document).find(({ comment }) => comment.id === commentId);
+}

@@ -1,1 +1,16 @@
-export const commentsStrings = {} as const;
+export const commentsStrings = {
+  comment: 'Comment',
+  newComment: 'New comment',
+  editComment: 'Edit comment',
+  blank: 'Write something first.',
+  scope: 'Show the comments of',
+  thisDocument: 'This document',
+  wholeProject: 'Whole project',
+  empty: 'No comments. Select some words, then add a comment from the toolbar.',
+  resolve: 'Resolve',
+  reopen: 'Reopen',
+  resolved: 'Resolved',
+  textDeleted: 'Text deleted',
+  deleteComment: 'Delete comment',
+  deleted: 'Comment deleted',
+} as const;

@@ -1,4 +1,77 @@
 import type { Translation } from '../../translation';
 import type { formattingStrings as english } from '../en/formatting';
 
-export const formattingStrings: Translation<typeof english> = {};
+export const formattingStrings: Translation<typeof english> = {
+  styleSheet: 'Feuille de style',
+  style: 'Style de paragraphe',
+  newStyle: 'Nouveau style',
+  custom: 'personnalisé',
+  changed: 'modifié',
+  points: '{{size, number}} pt',
+  font: 'Police',
+  alignment: 'Alignement',
+  alignments: {
+    left: 'Gauche',
+    center: 'Centre',
+    right: 'Droite',
+  },
+  nextStyle: 'Style suivant',
+  sections: {
+    type: 'Caractères',
+    indents: 'Retraits',
+    spacing: 'Espacement',
+  },
+  measures: {
+    sizePt: 'Taille (pt)',
+    leftIndentIn: 'Retrait gauche (pouces)',
+    rightIndentIn: 'Retrait droit (pouces)',
+    firstLineIndentIn: 'Retrait de première ligne (pouces)',
+    spaceBeforeLines: 'Espace avant (lignes)',
+    lineSpacing: 'Interligne',
+  },
+  switches: {
+    bold: 'Gras',
+    italic: 'Italique',
+    underline: 'Souligné',
+    allCaps: 'Majuscules',
+    keepWithNext: 'Garder avec le paragraphe suivant',
+    pageBreakBefore: 'Commencer une nouvelle page',
+  },
+  problems: {
+    notNumber: 'Saisissez un nombre, par exemple 1,5.',
+    outOfRange: 'Saisissez un nombre de {{least}} à {{most}}.',
+    offPaper: 'Le texte sortirait de la feuille.',
+    noRoom: 'Il ne reste pas de place pour le texte : une ligne demande au moins {{needed}} po.',
+  },
+  resetStyle: 'Réinitialiser ce style',
+  styleReset: 'Le style est revenu à la norme',
+  deleteStyle: 'Supprimer le style',
+  styleUse_one: '{{count, number}} paragraphe a ce style.',
+  styleUse_other: '{{count, number}} paragraphes ont ce style.',
+  heir: 'Donner à ses paragraphes le style',
+  resetAll: 'Rétablir la norme',
+  resetAllWarning:
+    'Les styles, marges, en-têtes et pieds de page redeviennent ceux du modèle. Les styles personnalisés disparaissent, avec les retraits, polices et tailles réglés à la main. Vos mots, leur mise en valeur et vos sauts de page restent.',
+  resetAllDone: 'Le projet est au format standard',
+  runningText: 'En-tête et pied de page',
+  bands: {
+    header: 'En-tête',
+    footer: 'Pied de page',
+  },
+  slots: {
+    header: {
+      left: 'En-tête, gauche',
+      center: 'En-tête, centre',
+      right: 'En-tête, droite',
+    },
+    footer: {
+      left: 'Pied de page, gauche',
+      center: 'Pied de page, centre',
+      right: 'Pied de page, droite',
+    },
+  },
+  insertToken: 'Insérer {{token}}',
+  tokenHint: '{title} (titre), {author} (auteur), {lastname} (nom) et {page} sont remplis sur chaque page.',
+  sample: 'Exemple de la page {{page}}',
+  applyToAll: 'Appliquer à tous les documents',
+};

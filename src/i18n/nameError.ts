@@ -1,0 +1,15 @@
+import { t } from 'i18next';
+
+import { NAME_LIMIT, nameProblem } from '@/core/model/names';
+
+/** The message for a name that cannot be used. */
+export function nameError(name: string, taken?: readonly string[]): string | undefined {
+  const problem = nameProblem(name, taken);
+  if (problem === 'tooLong') return t('tooLong', { limit: NAME_LIMIT });
+  return problem && t(`nameProblem.${problem}`, { ns: 'outline' });
+}
+
+/** The same for text that may be left blank. */
+export function optionalNameError(name: string): string | undefined {
+  return name.trim() === '' ? undefined : nameError(name);
+}
