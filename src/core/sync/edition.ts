@@ -1,0 +1,67 @@
+import { z } from 'zod';
+
+import { UnreadableFile } from '../formats/unreadable';
+import { jsonBytes } from '../library/folder/json';
+import {
+  filesOf,
+  FORMAT_VERSION,
+  parseManifest,
+  serializeManifest,
+  versionSchema,
+  type Manifest,
+  type StoredFile,
+} from '../library/folder/manifest';
+import { fileSafeId } from '../library/folder/schemaFor';
+import type { Tombstone } from '../library/syncPort';
+import { memoizeByIdentity } from '../model/memoize';
+import { SyncFailure } from './failure';
+import { jsonOrNull } from './json';
+
+/** One version of a project: its manifest, or what a purge left of it. */
+export type Edition = Manifest | Tombstone;
+
+const tombstoneSchema = z.object({ id: fileSafeId, version: versionSchema, purged: z.literal(true) });
+
+export function isTombstone(edition: Edition): edition is Tombstone {
+  return 'purged' in edition;
+}
+
+export function namedFiles(edition: Edition | null): StoredFile[] {
+  return !edition || isTombstone(edition) ? [] : filesOf(edition);
+}
+
+export const editionBytes = memoizeByIdentity((edition: Edition): Uint8Array =>
+  isTombstone(edition)
+    ? jsonBytes({ formatVersion: FORMAT_VERSION, ...tombstoneSchema.parse(edition) })
+    : serializeManifest(edition),
+);
+
+export const editionText = memoizeByIdentity((edition: Edition): string =>
+  new TextDecoder().decode(editionBytes(edition)),
+);
+
+/** Null when the bytes are not a whole edition of that project. */
+export function parseEdition(bytes: Uint8Array, projectId: string): Edition | null {
+  try {
+    const manifest = parseManifest(bytes);
+    return manifest.project.id === projectId ? manifest : null;
+  } catch (error) {
+    if (error instanceof UnreadableFile && error.reason === 'newer-format') throw new SyncFailure('newer-format');
+    const tombstone = jsonOrNull(tombstoneSchema, bytes);
+    return tombstone?.id === projectId ? tombstone : null;
+  }
+}
+
+/** A project in use outranks one in the trash, which outranks a purged one. */
+export function standingOf(edition: Edition): number {
+  if (isTombstone(edition)) return 0;
+  return edition.project.deletedAt === null ? 2 : 1;
+}
+
+/** An order on which every device agrees: by standing, then the later edit, then the text. */
+export function outranks(a: Edition, b: Edition): boolean {
+  if (standingOf(a) !== standingOf(b)) return standingOf(a) > standingOf(b);
+  const [editedA, editedB] = [a, b].map((edition) => (isTombstone(edition) ? '' : edition.project.updatedAt));
+  if (editedA !== editedB) return editedA > editedB;
+  return editionText({ ...a, version: {} }) < editionText({ ...b, version: {} });
+}

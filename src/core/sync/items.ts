@@ -1,0 +1,62 @@
+import { hashBytes, type CodecTools } from '../library/folder/hash';
+import type { Manifest, StoredProject } from '../library/folder/manifest';
+import { memoizeByIdentity } from '../model/memoize';
+import { editionText } from './edition';
+
+export const ITEM_LISTS = ['documents', 'cards', 'sheets', 'sheetTemplates', 'images'] as const;
+export type ItemList = (typeof ITEM_LISTS)[number];
+
+/** A part of a project that two devices can change without touching the others. */
+export interface Item {
+  readonly field: keyof StoredProject;
+  /** Which member of a list it is. A list's item with no id is its order. */
+  readonly id?: string;
+  /** Equal for equal content, whenever it was written. */
+  readonly text: string;
+}
+
+/** What a project says about its content, as against the content itself. */
+const BOOKKEEPING = ['id', 'updatedAt', 'deletedAt', 'conflict', 'setAside'];
+const FINGERPRINT_LENGTH = 16;
+
+export function itemKey(field: keyof StoredProject, id?: string): string {
+  return id === undefined ? field : `${field}/${id}`;
+}
+
+export function isItemList(field: string): field is ItemList {
+  return (ITEM_LISTS as readonly string[]).includes(field);
+}
+
+export const itemsOf = memoizeByIdentity((manifest: Manifest): ReadonlyMap<string, Item> => {
+  const { project } = JSON.parse(editionText(manifest)) as Manifest;
+  const items = new Map<string, Item>();
+  const add = (value: unknown, field: Item['field'], id?: string): void =>
+    void items.set(itemKey(field, id), { field, id, text: JSON.stringify([field, value]) });
+  for (const field of Object.keys(project) as Item['field'][]) {
+    if (isItemList(field)) {
+      const order = project[field].map(({ id }) => id);
+      add(order, field);
+      for (const member of project[field]) add({ ...member, updatedAt: undefined }, field, member.id);
+    } else if (!BOOKKEEPING.includes(field)) {
+      add(project[field], field);
+    }
+  }
+  return items;
+});
+
+export function haveSameContent(a: Manifest, b: Manifest): boolean {
+  const others = itemsOf(b);
+  return itemsOf(a).size === others.size && [...itemsOf(a)].every(([key, { text }]) => others.get(key)?.text === text);
+}
+
+export async function fingerprintOfItem({ text }: Item, tools: CodecTools): Promise<string> {
+  await tools.pause();
+  return (await hashBytes(new TextEncoder().encode(text), tools)).slice(0, FINGERPRINT_LENGTH);
+}
+
+/** Enough to tell later which items have changed, at a fraction of the manifest's size. */
+export async function fingerprintsOf(manifest: Manifest, tools: CodecTools): Promise<string[]> {
+  const fingerprints = [];
+  for (const item of itemsOf(manifest).values()) fingerprints.push(await fingerprintOfItem(item, tools));
+  return fingerprints;
+}

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+
+import { versionSchema } from '../library/folder/manifest';
+
+export const REMOTE_TARGETS = ['cloudFiles', 'platformCloud'] as const;
+export type RemoteTarget = (typeof REMOTE_TARGETS)[number];
+export type SyncTarget = RemoteTarget | 'none';
+
+const baseSchema = z.object({ version: versionSchema, fingerprints: z.array(z.string()) });
+/** An edition that both sides once had, kept to tell which side changed what. */
+export type Base = z.infer<typeof baseSchema>;
+
+export const recordSchema = z.object({
+  target: z.enum(['none', ...REMOTE_TARGETS]),
+  /** Where the project last synced to. The fields below hold for that place alone. */
+  remotePath: z.string().nullable(),
+  remoteRev: z.string().nullable(),
+  syncedVersion: versionSchema.nullable(),
+  lastSyncedAt: z.string().nullable(),
+  /** The latest first. */
+  bases: z.array(baseSchema),
+  /** Remote files that no manifest has named since then. */
+  unnamed: z.object({ since: z.number(), paths: z.array(z.string()) }).nullable(),
+});
+/** What this device knows of one project's sync. Losing it costs some comparing, never any text. */
+export type SyncRecord = z.infer<typeof recordSchema>;
+
+export const BLANK_RECORD: SyncRecord = {
+  target: 'none',
+  remotePath: null,
+  remoteRev: null,
+  syncedVersion: null,
+  lastSyncedAt: null,
+  bases: [],
+  unnamed: null,
+};
+
+const serverSchema = z.object({
+  address: z.string(),
+  account: z.discriminatedUnion('method', [
+    z.object({ method: z.literal('password'), username: z.string() }),
+    z.object({ method: z.literal('oauth'), issuer: z.string(), clientId: z.string() }),
+  ]),
+});
+export type ServerConnection = z.infer<typeof serverSchema>;
+
+const folderSchema = z.object({ address: z.string(), name: z.string() });
+export type FolderConnection = z.infer<typeof folderSchema>;
+
+export const connectionsSchema = z.object({
+  cloudFiles: serverSchema.nullable(),
+  platformCloud: folderSchema.nullable(),
+  /** Where new projects go while both are connected: the one connected last. */
+  preferred: z.enum(REMOTE_TARGETS),
+  lastSyncedAt: z.string().nullable(),
+});
+/** It holds no secret. */
+export type Connections = z.infer<typeof connectionsSchema>;
+
+export const NO_CONNECTIONS: Connections = {
+  cloudFiles: null,
+  platformCloud: null,
+  preferred: 'cloudFiles',
+  lastSyncedAt: null,
+};
+
+export function remotePathOf(address: string, projectId: string): string {
+  return `${address}/${projectId}`;
+}

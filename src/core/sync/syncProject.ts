@@ -1,0 +1,78 @@
+import { documentFile } from '../library/folder/manifest';
+import { withBase } from './bases';
+import type { SyncContext } from './context';
+import { editionBytes, editionText, isTombstone, type Edition } from './edition';
+import { problemOf, SyncFailure } from './failure';
+import { prune } from './prune';
+import { receive } from './receive';
+import { BLANK_RECORD, remotePathOf } from './records';
+import { covers, newestOf, readRemoteProject, type RemoteProject } from './remoteProject';
+import { gatherFiles, listFiles, uploadMissing } from './transfer';
+
+/** Fetches again the documents whose files this device has found damaged. */
+async function repair(context: SyncContext, id: string, local: Edition): Promise<void> {
+  const { library } = context;
+  if (isTombstone(local)) return;
+  const damaged = library.store
+    .getState()
+    .notices.flatMap((notice) =>
+      notice.kind === 'unreadable-document' && notice.projectId === id ? notice.documentId : [],
+    );
+  const wanted = local.project.documents.filter((entry) => damaged.includes(entry.id)).map(documentFile);
+  if (wanted.length > 0) await library.sync.adopt(local, await gatherFiles(context, id, wanted, null), local.version);
+}
+
+/** Files first and the manifest last, so that the remote project is whole wherever this stops. */
+async function publish(context: SyncContext, id: string, local: Edition, remote: RemoteProject): Promise<void> {
+  const { files, ledger, env, tools } = context;
+  const { manifests, own } = remote;
+  const listed = await listFiles(context, id, remote.folders);
+  await uploadMissing(context, id, local, listed);
+  const twin = manifests.find(({ edition }) => covers(edition, local) && editionText(edition) === editionText(local));
+  const remoteRev = twin?.rev ?? (await files.put(`${id}/${own.name}`, editionBytes(local), own.rev));
+
+  const record = ledger.store.getState().records[id] ?? BLANK_RECORD;
+  const remotePath = remotePathOf(context.address, id);
+  const noted = record.remotePath === remotePath ? record.unnamed : null;
+  const elsewhere = manifests.filter(({ name }) => name !== own.name).map(({ edition }) => edition);
+  await ledger.changeRecord(id, {
+    remotePath,
+    remoteRev,
+    syncedVersion: local.version,
+    lastSyncedAt: env.now().toISOString(),
+    bases: await withBase(record.bases, local, elsewhere, tools),
+    unnamed: noted,
+  });
+  if (remote.isArriving) return;
+  const unnamed = await prune(context, id, { listed, inUse: [local], noted });
+  if (unnamed || noted) await ledger.changeRecord(id, { unnamed });
+}
+
+/** Brings one project into step with the remote. Stopping it at any point loses nothing. */
+export async function syncProject(context: SyncContext, id: string): Promise<void> {
+  const { library } = context;
+  const remote = await readRemoteProject(context, id);
+  // A failed save has its own notice, and what is saved can still travel.
+  await Promise.allSettled([library.flush()]);
+  const saved = await library.sync.snapshot(id);
+  const localIsShared = !saved || remote.manifests.some(({ edition }) => covers(edition, saved));
+  let local = saved;
+  let { isArriving } = remote;
+  for (const { name, edition } of newestOf(remote.manifests, saved)) {
+    try {
+      local = await receive(context, { id, local, remote: edition, localIsShared });
+    } catch (error) {
+      // Waiting for another device's files need not hold up this one's, unless both write one manifest.
+      if (problemOf(error) !== 'arriving' || name === remote.own.name) throw error;
+      isArriving = true;
+    }
+  }
+  const own = remote.manifests.find(({ name }) => name === remote.own.name);
+  if (local && (!own || covers(local, own.edition))) {
+    await publish(context, id, local, { ...remote, isArriving });
+    await repair(context, id, local);
+  }
+  if (isArriving || (!local && remote.folders.length > 0 && context.target === 'platformCloud')) {
+    throw new SyncFailure('arriving');
+  }
+}

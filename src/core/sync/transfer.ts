@@ -1,0 +1,72 @@
+import chunk from 'lodash/chunk';
+
+import { isIntact } from '../library/folder/entries';
+import type { StoredFile } from '../library/folder/manifest';
+import { NO_FILE, type CloudEntry } from './cloudFiles';
+import type { SyncContext } from './context';
+import { namedFiles, type Edition } from './edition';
+import { SyncFailure } from './failure';
+
+/** A project's remote documents and images, by their path in its folder. */
+export type RemoteFiles = ReadonlyMap<string, CloudEntry>;
+
+const AT_ONCE = 4;
+
+/** The first job runs alone, so that folders are made once. None is still running when it rejects. */
+export async function inBatches<Job>(jobs: readonly Job[], run: (job: Job) => Promise<unknown>): Promise<void> {
+  for (const batch of [jobs.slice(0, 1), ...chunk(jobs.slice(1), AT_ONCE)]) {
+    for (const result of await Promise.allSettled(batch.map(run))) {
+      if (result.status === 'rejected') throw result.reason;
+    }
+  }
+}
+
+export async function listFiles({ files }: SyncContext, id: string, folders: readonly string[]): Promise<RemoteFiles> {
+  const listed = new Map<string, CloudEntry>();
+  for (const folder of ['documents', 'images'].filter((name) => folders.includes(name))) {
+    for (const entry of await files.list(`${id}/${folder}`)) listed.set(`${folder}/${entry.name}`, entry);
+  }
+  return listed;
+}
+
+/** Uploads the files that the remote lacks, or holds only part of. */
+export function uploadMissing(context: SyncContext, id: string, local: Edition, listed: RemoteFiles): Promise<void> {
+  const missing = namedFiles(local).filter(({ path, size }) => {
+    const entry = listed.get(path);
+    return !entry || (entry.size ?? size) !== size;
+  });
+  return inBatches(missing, async ({ path }) => {
+    const bytes = await context.library.sync.readFile(id, path);
+    await context.files.put(`${id}/${path}`, bytes, listed.get(path)?.rev ?? NO_FILE);
+  });
+}
+
+export async function download({ files, tools }: SyncContext, id: string, file: StoredFile): Promise<Uint8Array> {
+  const found = await files.get(`${id}/${file.path}`);
+  if (found?.bytes.length !== file.size) throw new SyncFailure('arriving');
+  if (!(await isIntact(found.bytes, file, tools))) throw new SyncFailure('damaged');
+  return found.bytes;
+}
+
+/** The bytes of some files of a project: from this device where `local` has them whole, or else from the remote. */
+export async function gatherFiles(
+  context: SyncContext,
+  id: string,
+  wanted: readonly StoredFile[],
+  local: Edition | null,
+): Promise<Map<string, Uint8Array>> {
+  const here = new Set(namedFiles(local).map(({ hash, path }) => hash + path));
+  const gathered = new Map<string, Uint8Array>();
+  await inBatches(wanted, async (file) => {
+    const fetch = (): Promise<Uint8Array> => download(context, id, file);
+    const isHere = here.has(file.hash + file.path);
+    gathered.set(file.path, await (isHere ? context.library.sync.readFile(id, file.path).catch(fetch) : fetch()));
+  });
+  return gathered;
+}
+
+/** The files of `next` that `current` does not have. */
+export function newFiles(next: Edition, current: Edition | null): StoredFile[] {
+  const held = new Set(namedFiles(current).map(({ hash, path }) => hash + path));
+  return namedFiles(next).filter(({ hash, path }) => !held.has(hash + path));
+}
