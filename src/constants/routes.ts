@@ -1,14 +1,9 @@
-/** Where the editor puts the caret: a paragraph's index, an offset into it, and how much to select. */
-export interface TextPlace {
-  readonly paragraph: number;
-  readonly offset?: number;
-  readonly length?: number;
-}
+import type { Place } from '@/core/model/place';
 
 const inProject = (projectId: string, ...segments: string[]): string =>
   ['/project', ...[projectId, ...segments].map(encodeURIComponent)].join('/');
 
-function placeQuery(place?: TextPlace): string {
+function placeQuery(place?: Place): string {
   return place ? `?paragraph=${place.paragraph}&offset=${place.offset ?? 0}&length=${place.length ?? 0}` : '';
 }
 
@@ -23,11 +18,12 @@ export const routes = {
   outline: (projectId: string): string => inProject(projectId),
   cards: (projectId: string): string => inProject(projectId, 'cards'),
   sheets: (projectId: string): string => inProject(projectId, 'sheets'),
-  write: (projectId: string, documentId: string, place?: TextPlace): string =>
+  write: (projectId: string, documentId: string, place?: Place): string =>
     inProject(projectId, 'write', documentId) + placeQuery(place),
   export: (projectId: string): string => inProject(projectId, 'export'),
   history: (projectId: string, documentId: string): string => inProject(projectId, 'history', documentId),
   styles: (projectId: string): string => inProject(projectId, 'styles'),
+  style: (projectId: string, styleKey: string): string => inProject(projectId, 'style', styleKey),
   runningText: (projectId: string, documentId: string): string => inProject(projectId, 'running-text', documentId),
   details: (projectId: string): string => inProject(projectId, 'details'),
   sheet: (projectId: string, sheetId: string): string => inProject(projectId, 'sheet', sheetId),

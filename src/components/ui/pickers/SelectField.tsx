@@ -47,7 +47,7 @@ export function SelectField<Value extends string>({
             onValueChange={(picked) => onChange(picked)}
             dropdownIconColor={colors.soft}
             itemStyle={{ color: colors.body }}
-            style={Platform.select({ web: webLook, android: { color: colors.body } })}
+            style={Platform.select<object>({ web: webLook, android: { color: colors.body } })}
           >
             {options.map((option) => (
               <Picker.Item key={option.value} value={option.value} label={option.label} />

@@ -1,0 +1,3 @@
+const { run } = require('./run');
+
+run('npx expo export --platform web --output-dir dist/web');
