@@ -1,0 +1,21 @@
+import { lastNameOf } from '../model/printed';
+import type { Project } from '../model/project';
+
+// File systems allow 255 bytes, and a character takes up to four.
+const MOST_CHARACTERS = 56;
+const WINDOWS_DEVICE = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
+
+/** The writer's words as a name that every file system takes, and that names no other folder. */
+export function safeFileStem(text: string): string {
+  const legal = text.replace(/[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069\s/\\:*?"<>|%#]+/gu, ' ');
+  const stem = Array.from(legal)
+    .slice(0, MOST_CHARACTERS)
+    .join('')
+    .replace(/^[. ]+|[. ]+$/g, '');
+  return stem.replace(WINDOWS_DEVICE, '$1_') || 'Foolscap';
+}
+
+/** "Quill - Harbor", as agents ask for it. Pass the exported project, so that an anonymous file names nobody. */
+export function exportFileStem(project: Project): string {
+  return safeFileStem([lastNameOf(project), project.title].filter(Boolean).join(' - '));
+}
