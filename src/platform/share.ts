@@ -1,0 +1,59 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { composeAsync, isAvailableAsync as hasMailAccount } from 'expo-mail-composer';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import { wasCancelled } from './cancelled';
+import { fileNameOf, type Delivery, type Destination, type OutgoingFile } from './outgoing';
+
+/** Only iOS shows an app's folder to a computer. */
+export const DESTINATIONS: readonly Destination[] =
+  Platform.OS === 'ios' ? ['share', 'mail', 'save', 'shared-folder'] : ['share', 'mail', 'save'];
+
+/** Puts a file where other apps may read it. They read it late, so it stays until the system clears the cache. */
+function stage(outgoing: OutgoingFile): string {
+  const file = new File(Paths.cache, 'outgoing', fileNameOf(outgoing));
+  file.create({ intermediates: true, overwrite: true });
+  file.write(outgoing.bytes);
+  return file.uri;
+}
+
+/** Never replaces a file. Android's document providers find a free name themselves. */
+function saveInto(folder: Directory, outgoing: OutgoingFile): Delivery {
+  let name = fileNameOf(outgoing);
+  for (let copy = 2; Platform.OS === 'ios' && new File(folder, name).exists; copy++) {
+    name = fileNameOf({ ...outgoing, stem: `${outgoing.stem} ${copy}` });
+  }
+  // Given a type that it knows, Android adds that type's extension to one that it does not.
+  const file = folder.createFile(name, 'application/octet-stream');
+  try {
+    file.write(outgoing.bytes);
+  } catch (error) {
+    file.delete();
+    throw error;
+  }
+  return 'saved';
+}
+
+const DELIVERIES: Readonly<Record<Destination, (file: OutgoingFile) => Promise<Delivery>>> = {
+  async share(file) {
+    await shareAsync(stage(file), { mimeType: file.mime, dialogTitle: fileNameOf(file) });
+    return 'handed-over';
+  },
+  async mail(file) {
+    if (!(await hasMailAccount())) return 'no-mail-account';
+    await composeAsync({ subject: file.stem, attachments: [stage(file)] });
+    return 'handed-over';
+  },
+  save: async (file) => saveInto(await Directory.pickDirectoryAsync(), file),
+  'shared-folder': async (file) => saveInto(Paths.document, file),
+};
+
+export async function deliver(file: OutgoingFile, destination: Destination = 'share'): Promise<Delivery> {
+  try {
+    return await DELIVERIES[destination](file);
+  } catch (error) {
+    if (wasCancelled(error)) return 'cancelled';
+    throw error;
+  }
+}
