@@ -1,0 +1,25 @@
+import type { File, IXmlableObject } from 'docx';
+
+const childrenIn = (node: IXmlableObject | undefined, name: string): IXmlableObject[] =>
+  Array.isArray(node?.[name]) ? node[name] : [];
+
+const propertiesOf = (paragraph: IXmlableObject | undefined): IXmlableObject[] =>
+  childrenIn(childrenIn(paragraph, 'w:p')[0], 'w:pPr');
+
+/**
+ * The library ends each section with an empty paragraph, which makes a blank page after a chapter that fills its last.
+ * This moves each section break into the paragraph before it, where Word itself puts it.
+ */
+export function foldSectionBreaks(file: File): void {
+  const body = file.Document.View.Body;
+  const prepare = body.prepForXml.bind(body);
+  body.prepForXml = (context) => {
+    const kept: IXmlableObject[] = [];
+    for (const node of childrenIn(prepare(context), 'w:body')) {
+      const [property] = propertiesOf(node);
+      if (property && 'w:sectPr' in property) propertiesOf(kept[kept.length - 1]).push(property);
+      else kept.push(node);
+    }
+    return { 'w:body': kept };
+  };
+}

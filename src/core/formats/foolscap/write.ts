@@ -1,0 +1,10 @@
+import { packProject } from '../../library/folder/pack';
+import type { PreparedExport, WriteContext } from '../format';
+import { during } from '../progress';
+import { writeZip } from '../zip';
+
+/** The project's folder, zipped. */
+export async function writeFoolscap(prepared: PreparedExport, { env, pause }: WriteContext): Promise<Uint8Array> {
+  const files = await packProject(prepared, during(pause, 0, 0.5));
+  return writeZip(files, { env, pause: during(pause, 0.5, 1) });
+}

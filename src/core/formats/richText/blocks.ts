@@ -1,0 +1,96 @@
+import type { Document } from '../../model/document';
+import { styleSheetFor } from '../../model/documents';
+import type { Paragraph, Run } from '../../model/paragraph';
+import { printedRuns } from '../../model/printed';
+import type { ImageAsset, ProjectBundle } from '../../model/project';
+import { findStyle } from '../../model/styles';
+import { frameOf, imageSize, type Frame } from '../../pages/geometry';
+import { inchTwips, linePt, SINGLE_LINE, twips, wordStylesOf, type BlockFormat, type WordStyle } from './wordStyles';
+
+export interface Picture {
+  readonly asset: ImageAsset;
+  readonly bytes: Uint8Array;
+  /** As printed, in points. */
+  readonly width: number;
+  readonly height: number;
+}
+
+/** A paragraph ready for a word processor. */
+export interface Block {
+  readonly style: WordStyle;
+  /** Where it departs from its style. */
+  readonly overrides?: Partial<BlockFormat>;
+  readonly startsPage?: boolean;
+  readonly runs: readonly Run[];
+  readonly picture?: Picture;
+}
+
+/** Turns the paragraphs of one kind of document into blocks. */
+export interface Typesetter {
+  readonly frame: Frame;
+  /** The style for plain text comes first. */
+  readonly styles: readonly WordStyle[];
+  blockOf(paragraph: Paragraph): Block;
+}
+
+const PICTURE_FORMAT: Partial<BlockFormat> = { firstLine: 0, line: SINGLE_LINE, isLineExact: false };
+const SCENE_NUMBER_HANG = inchTwips(0.75);
+
+function overridesOf(paragraph: Paragraph, line: number): Partial<BlockFormat> | undefined {
+  const { alignment, leftIndentIn, rightIndentIn, firstLineIndentIn, spaceBeforeLines } = paragraph;
+  if ((alignment ?? leftIndentIn ?? rightIndentIn ?? firstLineIndentIn ?? spaceBeforeLines) === undefined) return;
+  return {
+    ...(alignment && { alignment }),
+    ...(leftIndentIn !== undefined && { left: inchTwips(leftIndentIn) }),
+    ...(rightIndentIn !== undefined && { right: inchTwips(rightIndentIn) }),
+    ...(firstLineIndentIn !== undefined && { firstLine: inchTwips(firstLineIndentIn) }),
+    ...(spaceBeforeLines !== undefined && { before: twips(spaceBeforeLines * line) }),
+  };
+}
+
+/** The number hangs in the left margin. */
+export function withSceneNumber(block: Block, number: string): Block {
+  const position = block.overrides?.left ?? block.style.format.left;
+  return {
+    ...block,
+    overrides: { ...block.overrides, firstLine: -SCENE_NUMBER_HANG, tabs: [{ alignment: 'left', position }] },
+    runs: [{ text: `${number}\t` }, ...block.runs],
+  };
+}
+
+export function createTypesetter(
+  { project, images }: ProjectBundle,
+  kind: Document['kind'],
+  dropsChapters: boolean,
+): Typesetter {
+  const sheet = styleSheetFor(project, { kind });
+  const frame = frameOf(sheet.page, kind);
+  const styles = wordStylesOf(sheet, kind, dropsChapters);
+  const assets = new Map(project.images.map((asset) => [asset.id, asset]));
+
+  function pictureOf(id: string): Picture | undefined {
+    const asset = assets.get(id);
+    const bytes = images.get(id);
+    return asset && bytes && { asset, bytes, ...imageSize(asset, frame) };
+  }
+
+  function blockOf(paragraph: Paragraph): Block {
+    const own = findStyle(sheet, paragraph.style);
+    const style = styles.get(own.key)!;
+    const overrides = overridesOf(paragraph, linePt(own, kind));
+    const startsPage = paragraph.pageBreakBefore ?? own.pageBreakBefore;
+    if (paragraph.imageId === undefined) {
+      return { style, overrides, startsPage, runs: printedRuns(paragraph, own.allCaps && !paragraph.keepCase) };
+    }
+    const picture = pictureOf(paragraph.imageId);
+    return {
+      style,
+      overrides: { alignment: 'center', ...overrides, ...PICTURE_FORMAT },
+      startsPage,
+      runs: [],
+      picture,
+    };
+  }
+
+  return { frame, styles: [...styles.values()], blockOf };
+}

@@ -1,0 +1,69 @@
+import { canonicalRuns, plainText, sliceRuns, type Run } from '../../model/paragraph';
+import type { ParagraphStyle } from '../../model/styles';
+import type { ReadContext } from '../format';
+import { xmlCharacters } from '../xml';
+import type { SourceParagraph } from './source';
+
+/** A paragraph in canonical form, without the tabs or spaces that were typed to indent it. */
+export interface CleanParagraph extends SourceParagraph {
+  readonly text: string;
+}
+
+const PARAGRAPHS_PER_PAUSE = 500;
+const NEEDS_CLEANING = /[^\t\n -~\xa0-\xac\xae-\u02ff\u2010-\u2027]/;
+/** Soft hyphens, byte order marks and the stand-in for an attachment. */
+const INVISIBLE = /[\u00ad\ufeff\ufffc]/g;
+const TAB_TWIPS = 720;
+const SPACE_TWIPS = 144;
+
+function cleanRun(run: Run): Run {
+  if (!NEEDS_CLEANING.test(run.text)) return run;
+  const text = xmlCharacters(run.text.replace(/[\r\v\u2028\u2029]/g, '\n').replace(INVISIBLE, ''));
+  return { ...run, text: text.normalize('NFC') };
+}
+
+function clean(paragraph: SourceParagraph): CleanParagraph {
+  // Joined first, since an accent or half an emoji may come in a run of its own.
+  const runs = canonicalRuns(canonicalRuns(paragraph.runs).map(cleanRun));
+  const text = plainText({ runs });
+  const start = text.search(/\S/);
+  if (start < 0) return { ...paragraph, runs: [], text: '' };
+  if (start === 0) return { ...paragraph, runs, text };
+  const tabs = text.slice(0, start).split('\t').length - 1;
+  const leftIndent = paragraph.leftIndent + tabs * TAB_TWIPS + (start - tabs) * SPACE_TWIPS;
+  return { ...paragraph, leftIndent, runs: sliceRuns(runs, start), text: text.slice(start) };
+}
+
+/** A page break passes over blank lines to the next text, and takes the place of those before it. */
+export async function cleanParagraphs(
+  source: readonly SourceParagraph[],
+  pause: ReadContext['pause'],
+): Promise<CleanParagraph[]> {
+  const cleaned: CleanParagraph[] = [];
+  let startsPage = false;
+  for (let index = 0; index < source.length; index++) {
+    if (index % PARAGRAPHS_PER_PAUSE === PARAGRAPHS_PER_PAUSE - 1) await pause(index / source.length);
+    const paragraph = clean(source[index]);
+    startsPage ||= paragraph.startsPage === true;
+    if (!startsPage) cleaned.push(paragraph);
+    else if (paragraph.text !== '') {
+      while (cleaned[cleaned.length - 1]?.text === '') cleaned.pop();
+      cleaned.push({ ...paragraph, startsPage: cleaned.length > 0 });
+      startsPage = false;
+    }
+  }
+  return cleaned;
+}
+
+/** Takes out the emphasis that the paragraph's style gives anyway. */
+export function runsInStyle(runs: readonly Run[], style: ParagraphStyle): readonly Run[] {
+  const given = (['bold', 'italic', 'underline'] as const).filter((mark) => style[mark]);
+  if (given.length === 0) return runs;
+  return canonicalRuns(
+    runs.map((run) => {
+      const plainer = { ...run };
+      for (const mark of given) delete plainer[mark];
+      return plainer;
+    }),
+  );
+}

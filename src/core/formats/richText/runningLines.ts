@@ -1,0 +1,38 @@
+import type { RunningText } from '../../model/document';
+import { ALIGNMENTS } from '../../model/paragraph';
+import { fillSlot } from '../../model/printed';
+import type { Project } from '../../model/project';
+import { twips, type BlockFormat, type WordStyle } from './wordStyles';
+
+/** A header or a footer as one paragraph. */
+export interface RunningLine {
+  readonly style: WordStyle;
+  readonly overrides: Partial<BlockFormat>;
+  /** The text around each page number. */
+  readonly pieces: readonly string[];
+}
+
+/** One slot alone is aligned; several are set at tab stops. `width` is in points. */
+export function runningLine(text: RunningText, project: Project, style: WordStyle, width: number): RunningLine {
+  const slots = ALIGNMENTS.map((alignment, index) => ({
+    alignment,
+    position: twips((width * index) / 2),
+    pieces: fillSlot(text[alignment], project),
+  })).filter(({ pieces }) => pieces.length > 1 || pieces[0] !== '');
+  if (slots.length === 1) return { style, overrides: { alignment: slots[0].alignment }, pieces: slots[0].pieces };
+
+  const pieces = [''];
+  for (const {
+    alignment,
+    pieces: [first, ...rest],
+  } of slots) {
+    pieces[pieces.length - 1] += alignment === 'left' ? first : `\t${first}`;
+    pieces.push(...rest);
+  }
+  const tabs = slots.filter(({ position }) => position > 0).map(({ alignment, position }) => ({ alignment, position }));
+  return { style, overrides: { tabs }, pieces };
+}
+
+export function isBlankLine({ pieces }: RunningLine): boolean {
+  return pieces.length === 1 && pieces[0] === '';
+}

@@ -1,0 +1,16 @@
+import type { TitleBlock } from '../../model/titleBlock';
+
+export type TitleField = Exclude<keyof TitleBlock, 'wordCount'>;
+
+/** Each field of a title page has a style of its own, by which the readers know it again. */
+export const TITLE_STYLE_NAMES: Readonly<Record<TitleField, string>> = {
+  title: 'Title Page Title',
+  byline: 'Title Page Byline',
+  credit: 'Title Page Credit',
+  author: 'Title Page Author',
+  source: 'Title Page Source',
+  draftDate: 'Title Page Date',
+  contact: 'Title Page Contact',
+  copyright: 'Title Page Copyright',
+  notes: 'Title Page Notes',
+};

@@ -1,0 +1,102 @@
+import { toHex } from '@exodus/bytes/hex.js';
+
+import { FONT_KEYS, type FontKey, type Run } from '../../model/paragraph';
+import type { Block, Picture } from '../richText/blocks';
+import type { RunningLine } from '../richText/runningLines';
+import { twips, WORD_FONTS, type BlockFormat, type WordStyle } from '../richText/wordStyles';
+import { escapeRtf } from './escape';
+
+const FONT_ENTRIES: Readonly<Record<FontKey, string>> = {
+  // RTF can name a font to fall back on, which DOCX's readers do not heed.
+  'courier-prime': `\\fmodern\\fcharset0\\fprq1 Courier Prime{\\*\\falt ${WORD_FONTS['courier-prime']}}`,
+  tinos: `\\froman\\fcharset0 ${WORD_FONTS.tinos}`,
+  arimo: `\\fswiss\\fcharset0 ${WORD_FONTS.arimo}`,
+  cousine: `\\fmodern\\fcharset0\\fprq1 ${WORD_FONTS.cousine}`,
+};
+const ALIGNMENT_WORDS = { left: '\\ql', center: '\\qc', right: '\\qr' } as const;
+const TAB_WORDS = { left: '', center: '\\tqc', right: '\\tqr' } as const;
+const PAGE_FIELD = '{\\field{\\*\\fldinst PAGE}{\\fldrslt 1}}';
+
+const word = (name: string, value: number): string => (value === 0 ? '' : `\\${name}${value}`);
+
+function layoutWords(format: BlockFormat): string {
+  const { alignment, left, right, firstLine, before, after, line, isLineExact, keepWithNext, tabs } = format;
+  return (
+    `\\widctlpar${ALIGNMENT_WORDS[alignment]}${keepWithNext ? '\\keepn' : ''}` +
+    `${word('li', left)}${word('ri', right)}${word('fi', firstLine)}${word('sb', before)}${word('sa', after)}` +
+    (isLineExact ? `\\sl-${line}\\slmult0` : `\\sl${line}\\slmult1`) +
+    tabs.map((tab) => `${TAB_WORDS[tab.alignment]}\\tx${tab.position}`).join('')
+  );
+}
+
+function lookWords({ font, sizePt, bold, italic, underline }: Partial<WordStyle>): string {
+  const face = font === undefined ? '' : `\\f${FONT_KEYS.indexOf(font)}`;
+  const size = sizePt === undefined ? '' : `\\fs${Math.round(sizePt * 2)}`;
+  return `${face}${size}${bold ? '\\b' : ''}${italic ? '\\i' : ''}${underline ? '\\ul' : ''}`;
+}
+
+function pictureGroup({ asset, bytes, width, height }: Picture): string {
+  const kind = asset.mime === 'image/png' ? 'pngblip' : 'jpegblip';
+  const size = `\\picw${asset.width}\\pich${asset.height}\\picwgoal${twips(width)}\\pichgoal${twips(height)}`;
+  return `{\\pict\\${kind}${size}\n${toHex(bytes)}}`;
+}
+
+/** Wraps a run's RTF in the marks of its comments. */
+export type Annotator = (rtf: string, run: Run) => string;
+
+/** Writes blocks as RTF, and then the tables that they refer to. */
+export class RtfComposer {
+  private readonly colors = new Map<string, number>();
+  private readonly styleNumbers: ReadonlyMap<string, number>;
+  private readonly openings = new Map<WordStyle, string>();
+
+  /** Style 0 is Normal, as every reader assumes. */
+  constructor(private readonly styles: readonly WordStyle[]) {
+    this.styleNumbers = new Map(styles.map(({ id }, index) => [id, index + 1]));
+  }
+
+  paragraph({ style, overrides, startsPage, runs, picture }: Block, annotate?: Annotator): string {
+    let content = picture ? pictureGroup(picture) : '';
+    for (const run of runs) content += annotate && run.comments ? annotate(this.run(run), run) : this.run(run);
+    return `\\pard\\plain${this.opening(style, overrides)}${startsPage ? '\\pagebb' : ''} ${content}\\par\n`;
+  }
+
+  runningText({ style, overrides, pieces }: RunningLine): string {
+    return `\\pard\\plain${this.opening(style, overrides)} ${pieces.map(escapeRtf).join(PAGE_FIELD)}\\par`;
+  }
+
+  /** The whole file. `body` follows the tables, and so may begin with the document's own settings. */
+  file(body: string): string {
+    const fonts = FONT_KEYS.map((font, index) => `{\\f${index}${FONT_ENTRIES[font]};}`).join('');
+    const colors = [...this.colors.keys()].map((color) => {
+      const [red, green, blue] = [1, 3, 5].map((at) => parseInt(color.slice(at, at + 2), 16));
+      return `\\red${red}\\green${green}\\blue${blue};`;
+    });
+    const styles = this.styles.map((style) => {
+      const next = this.styleNumbers.get(style.nextId ?? style.id);
+      return `{${this.opening(style)}\\sbasedon0\\snext${next} ${escapeRtf(style.name)};}\n`;
+    });
+    return (
+      `{\\rtf1\\ansi\\ansicpg1252\\deff${FONT_KEYS.indexOf(this.styles[0].font)}\\uc1\n` +
+      `{\\fonttbl${fonts}}\n{\\colortbl;${colors.join('')}}\n` +
+      `{\\stylesheet{\\s0\\snext0 Normal;}\n${styles.join('')}}\n${body}}\n`
+    );
+  }
+
+  /** A style's number alone applies nothing, so each paragraph repeats all its formatting. */
+  private opening(style: WordStyle, overrides?: Partial<BlockFormat>): string {
+    const known = overrides ? undefined : this.openings.get(style);
+    if (known) return known;
+    const level = style.outlineLevel === undefined ? '' : `\\outlinelevel${style.outlineLevel}`;
+    const layout = layoutWords({ ...style.format, ...overrides });
+    const opening = `\\s${this.styleNumbers.get(style.id)}${layout}${level}${lookWords(style)}`;
+    if (!overrides) this.openings.set(style, opening);
+    return opening;
+  }
+
+  private run(run: Run): string {
+    if (run.color && !this.colors.has(run.color)) this.colors.set(run.color, this.colors.size + 1);
+    const look = lookWords(run) + (run.color ? `\\cf${this.colors.get(run.color)}` : '');
+    return look === '' ? escapeRtf(run.text) : `{${look} ${escapeRtf(run.text)}}`;
+  }
+}

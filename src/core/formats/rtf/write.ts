@@ -1,0 +1,59 @@
+import type { Language, Project } from '../../model/project';
+import { RUNNING_TEXT_INSET, type Frame } from '../../pages/geometry';
+import type { PreparedExport, WriteContext } from '../format';
+import { isBlankLine } from '../richText/runningLines';
+import { layOut, type Section } from '../richText/sections';
+import { pageTwips, twips } from '../richText/wordStyles';
+import { wordAnnotator } from './annotations';
+import { escapeRtf } from './escape';
+import { RtfComposer } from './RtfComposer';
+
+const LANGUAGE_CODES: Readonly<Record<Language, number>> = { en: 1033, fr: 1036, es: 3082 };
+const PARAGRAPHS_PER_PAUSE = 200;
+
+export function paperWords(frame: Frame): string {
+  const { width, height, left, right, top, bottom } = pageTwips(frame);
+  return `\\paperw${width}\\paperh${height}\\margl${left}\\margr${right}\\margt${top}\\margb${bottom}`;
+}
+
+function documentSettings({ title, author, language }: Project, frame: Frame): string {
+  const byline = author.trim() && `{\\author ${escapeRtf(author.trim())}}`;
+  const info = `{\\info{\\title ${escapeRtf(title)}}${byline}}`;
+  return `${info}\n${paperWords(frame)}\\widowctrl\\deflang${LANGUAGE_CODES[language]}\n`;
+}
+
+function sectionSettings(section: Section, previous: Section | undefined, composer: RtfComposer): string {
+  const { design, opensBare, isPageOne } = section;
+  const { width, height, left, right, top, bottom } = pageTwips(design.frame);
+  const inset = twips(RUNNING_TEXT_INSET);
+  const running = (['header', 'footer'] as const).map((part) => {
+    // A section inherits what it does not name, so a blank one is named only to replace another.
+    if (isBlankLine(design[part]) && (!previous || isBlankLine(previous.design[part]))) return '';
+    return `{\\${part}${composer.runningText(design[part])}}\n${opensBare ? `{\\${part}f\\pard\\plain\\par}\n` : ''}`;
+  });
+  return (
+    `${previous ? '\\sect' : ''}\\sectd\\sbkpage\\pgwsxn${width}\\pghsxn${height}` +
+    `\\marglsxn${left}\\margrsxn${right}\\margtsxn${top}\\margbsxn${bottom}\\headery${inset}\\footery${inset}` +
+    `${opensBare ? '\\titlepg' : ''}${isPageOne ? '\\pgnrestart\\pgnstarts1' : ''}\n${running.join('')}`
+  );
+}
+
+/** A new RTF section begins only where the header or the page changes; other chapters just ask for a new page. */
+export async function writeRtf(prepared: PreparedExport, { pause }: WriteContext): Promise<Uint8Array> {
+  const { styles, sections, comments } = layOut(prepared);
+  const composer = new RtfComposer(styles);
+  const blocks = sections.flatMap((section) => section.blocks);
+  const annotate = wordAnnotator(blocks, comments);
+  const body = [documentSettings(prepared.project, sections[0].design.frame)];
+  let done = 0;
+  for (const [index, section] of sections.entries()) {
+    const previous = sections[index - 1];
+    const continues = section.design === previous?.design && !section.isPageOne;
+    if (!continues) body.push(sectionSettings(section, previous, composer));
+    for (const [place, block] of section.blocks.entries()) {
+      body.push(composer.paragraph(continues && place === 0 ? { ...block, startsPage: true } : block, annotate));
+      if (++done % PARAGRAPHS_PER_PAUSE === 0) await pause(done / blocks.length);
+    }
+  }
+  return new TextEncoder().encode(composer.file(body.join('')));
+}
