@@ -8,9 +8,12 @@ import { IconButton } from '../primitives/IconButton';
 import { Overlay } from '../sheets/Overlay';
 import { MenuPanel, type MenuAnchor, type MenuItem } from './MenuPanel';
 
+/** An entry that is `false` is left out. */
+type Entries = readonly (MenuItem | false)[];
+
 interface Props {
-  /** An entry that is `false` is left out. */
-  items: readonly (MenuItem | false)[];
+  /** The rows of a long list pass a function, which is called only while the menu is open. */
+  items: Entries | (() => Entries);
   label?: string;
   glyph?: Glyph;
 }
@@ -34,7 +37,10 @@ export function CornerMenu({ items, label, glyph = MoreGlyph }: Props): ReactEle
       <IconButton ref={button} label={name} glyph={glyph} aria-expanded={anchor !== undefined} onPress={open} />
       {anchor && (
         <Overlay label={name} dims={false} onClose={() => setAnchor(undefined)}>
-          <MenuPanel anchor={anchor} items={items.filter((item) => item !== false)} />
+          <MenuPanel
+            anchor={anchor}
+            items={(typeof items === 'function' ? items() : items).filter((item) => item !== false)}
+          />
         </Overlay>
       )}
     </>
