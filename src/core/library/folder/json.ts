@@ -7,8 +7,12 @@ export function jsonBytes(value: unknown): Uint8Array {
 }
 
 export function parseJson(bytes: Uint8Array): unknown {
+  return parseJsonText(new TextDecoder().decode(bytes));
+}
+
+export function parseJsonText(text: string): unknown {
   try {
-    return JSON.parse(new TextDecoder().decode(bytes));
+    return JSON.parse(text);
   } catch {
     // The parser's own message quotes the file, and errors may reach the crash log.
     throw new UnreadableFile('damaged', 'The file is not whole JSON');

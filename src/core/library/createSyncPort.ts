@@ -1,0 +1,137 @@
+import { UnreadableFile } from '../formats/unreadable';
+import type { Context } from './context';
+import { createFolder, removeFolder } from './disk/lifecycle';
+import { ProjectFolder, type Loaded } from './disk/ProjectFolder';
+import { Pruner } from './disk/Pruner';
+import { readDeviceId } from './disk/records';
+import { verified } from './folder/entries';
+import { filesOf, type Manifest, type StoredFile } from './folder/manifest';
+import { compareVersions, type VersionVector } from './folder/version';
+import { findStored } from './projects';
+import { LARGE_DELETION_WORDS } from './session/changes';
+import { loadContents } from './session/contents';
+import type { Editors } from './session/Editors';
+import { reportRecovery, reportUnreadableDocuments } from './session/openSession';
+import type { Session } from './session/Session';
+import type { Sessions } from './session/Sessions';
+import { awaitsAcceptance } from './state';
+import type { SyncPort, Tombstone } from './syncPort';
+import { ProjectUnavailable, reasonOf } from './unavailable';
+
+type Files = ReadonlyMap<string, Uint8Array>;
+
+/** The writer typed while the incoming version was being stored. */
+class Overtaken extends Error {}
+
+/** Like `findStored`, but it refuses a recovery that the writer has not accepted. */
+async function findSound(context: Context, folder: ProjectFolder): Promise<Loaded | Tombstone | null> {
+  const stored = await findStored(context, folder);
+  const isAwaited = (): boolean => awaitsAcceptance(context.store.getState(), folder.id);
+  if (stored && 'manifest' in stored && stored.isRecovered && !isAwaited()) reportRecovery(context, stored);
+  if (isAwaited()) throw new ProjectUnavailable('damaged');
+  return stored;
+}
+
+function isExpected(stored: Loaded | Tombstone | null, expected: VersionVector | null): boolean {
+  if (!stored || !expected) return stored === expected;
+  return compareVersions('purged' in stored ? stored.version : stored.manifest.version, expected) === 'equal';
+}
+
+/** Whether a writer could want the text from just before, which the hourly history may not have. */
+function isUpheaval(current: Manifest, next: Manifest): boolean {
+  const words = new Map(next.project.documents.map(({ id, wordCount }) => [id, wordCount]));
+  const lost = current.project.documents.map(({ id, wordCount }) => Math.max(wordCount - (words.get(id) ?? 0), 0));
+  const isDescendant = ['ahead', 'equal'].includes(compareVersions(next.version, current.version));
+  return !isDescendant || lost.reduce((sum, count) => sum + count, 0) >= LARGE_DELETION_WORDS;
+}
+
+export function createSyncPort(context: Context, sessions: Sessions, editors: Editors): SyncPort {
+  /** The files of the last snapshot of each project, by path. */
+  const snapshotFiles = new Map<string, Map<string, StoredFile>>();
+  const byPath = (manifest: Manifest): Map<string, StoredFile> =>
+    new Map(filesOf(manifest).map((file) => [file.path, file]));
+
+  async function putFiles(folder: ProjectFolder, next: Manifest, files: Files, current?: Manifest): Promise<Manifest> {
+    const present = current && byPath(current);
+    for (const file of filesOf(next)) {
+      const bytes = files.get(file.path);
+      if (bytes) await folder.put(file, await verified(bytes, file, context));
+      else if (present?.get(file.path)?.hash !== file.hash) await folder.read(file);
+    }
+    return next;
+  }
+
+  /** Memory changes just before the manifest is written, so typing that comes later builds on the new text. */
+  async function replaceOpen(session: Session, next: Manifest, files: Files): Promise<void> {
+    const { folder, saved } = session;
+    try {
+      await folder.transact(async () => {
+        await putFiles(folder, next, files, saved.manifest);
+        const project = await loadContents(context, folder, next.project, saved);
+        if (session.isUnsaved) throw new Overtaken();
+        session.replace({ project, manifest: next });
+        return next;
+      });
+    } catch (error) {
+      if (session.saved !== saved) session.revert(saved);
+      throw error;
+    }
+    reportUnreadableDocuments(context, session.project);
+    session.prune();
+  }
+
+  async function adopt(
+    id: string,
+    session: Session | undefined,
+    ...[next, files, expected]: Parameters<SyncPort['adopt']>
+  ): Promise<boolean> {
+    const folder = session?.folder ?? new ProjectFolder(context, id);
+    const stored = await findSound(context, new ProjectFolder(context, id));
+    const isUnsaved = session ? session.isUnsaved : context.journal?.read(id) !== undefined;
+    if (!isExpected(stored, expected) || isUnsaved) return false;
+    if ('purged' in next) {
+      sessions.discard(id);
+      await removeFolder(context, id, next);
+    } else if (!stored || 'purged' in stored) {
+      await createFolder(context, id, (created) => putFiles(created, next, files));
+    } else {
+      if (!session) await folder.load();
+      if (isUpheaval(stored.manifest, next)) await folder.keep(stored.manifest);
+      if (session) await replaceOpen(session, next, files);
+      else {
+        await folder.transact(() => putFiles(folder, next, files, stored.manifest));
+        await new Pruner(context, folder).prune().catch(context.onError);
+      }
+    }
+    return true;
+  }
+
+  return {
+    deviceId: () => readDeviceId(context),
+    snapshot: (id) =>
+      context.inTurn(id, async () => {
+        const stored = await findSound(context, new ProjectFolder(context, id));
+        return stored && 'manifest' in stored ? stored.manifest : stored;
+      }),
+    async readFile(id, path) {
+      const folder = new ProjectFolder(context, id);
+      if (!snapshotFiles.get(id)?.has(path)) {
+        snapshotFiles.clear();
+        snapshotFiles.set(id, byPath((await context.inTurn(id, () => folder.load())).manifest));
+      }
+      const file = snapshotFiles.get(id)?.get(path);
+      if (!file) throw new UnreadableFile('damaged', `${path} is not one of the project's files`);
+      return folder.read(file);
+    },
+    async adopt(next, files, expected) {
+      const id = 'purged' in next ? next.id : next.project.id;
+      if (!(await editors.collect(id))) return false;
+      try {
+        return await sessions.exclusively(id, (session) => adopt(id, session, next, files, expected));
+      } catch (error) {
+        if (error instanceof Overtaken || reasonOf(error) === 'open-elsewhere') return false;
+        throw error;
+      }
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import { validated } from '../folder/json';
+import { fileSafeId } from '../folder/schemaFor';
+
+export const PROJECTS = 'projects';
+export const TOMBSTONES = 'purged';
+export const DEVICE = 'device.json';
+
+// These are inside a project's folder, and stay on the device.
+export const MANIFESTS = 'manifests';
+export const SUMMARY = 'summary.json';
+/** It is there while a new project is being written, and tells a cut-off import from a damaged project. */
+export const UNFINISHED = 'unfinished';
+
+export function isProjectId(id: string): boolean {
+  return fileSafeId.safeParse(id).success;
+}
+
+export function projectPath(id: string, ...inside: string[]): string {
+  return [PROJECTS, validated(fileSafeId, id), ...inside].join('/');
+}
+
+export function tombstonePath(id: string): string {
+  return `${TOMBSTONES}/${validated(fileSafeId, id)}.json`;
+}

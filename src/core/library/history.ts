@@ -1,0 +1,72 @@
+import { changeDocument } from '../model/documents';
+import type { Context } from './context';
+import { retained } from './disk/generations';
+import { parseText, type DocumentText } from './folder/documentText';
+import { imageOf } from './folder/entries';
+import { documentFile, type ImageEntry } from './folder/manifest';
+import type { DocumentVersion } from './library';
+import { reportUnreadableDocuments } from './session/openSession';
+import type { Session } from './session/Session';
+
+export async function listVersions(context: Context, session: Session, documentId: string): Promise<DocumentVersion[]> {
+  const { folder, saved } = session;
+  const current = saved.manifest.project.documents.find(({ id }) => id === documentId);
+  const versions: (DocumentVersion & { hash: string })[] = [];
+  for (const generation of retained(folder.generations)) {
+    await context.pause();
+    const manifest = await folder.readManifest(generation).catch(context.onError);
+    const entry = manifest?.project.documents.find(({ id }) => id === documentId);
+    if (!entry) continue;
+    // A run of saves with one text is one version, dated by the first of them.
+    if (versions[versions.length - 1]?.hash === entry.hash) versions.pop();
+    const { hash, wordCount, updatedAt } = entry;
+    const isCurrent = versions.length === 0 && hash === current?.hash;
+    versions.push({ generation: generation.number, savedAt: updatedAt, wordCount, isCurrent, hash });
+  }
+  return versions.map(({ hash: _hash, ...version }) => version);
+}
+
+export async function readVersion(
+  context: Context,
+  { folder }: Session,
+  documentId: string,
+  number: number,
+): Promise<{ text: DocumentText; images: readonly ImageEntry[] }> {
+  for (const generation of folder.generations.filter((other) => other.number === number)) {
+    const manifest = await folder.readManifest(generation).catch(context.onError);
+    const entry = manifest?.project.documents.find(({ id }) => id === documentId);
+    if (!manifest || !entry) continue;
+    const text = await parseText(await folder.read(documentFile(entry)), context.pause);
+    const shown = new Set(text.paragraphs.map(({ imageId }) => imageId));
+    return { text, images: manifest.project.images.filter(({ id }) => shown.has(id)) };
+  }
+  throw new Error('That version is no longer in the history');
+}
+
+function withMissing<Item extends { id: string }>(items: readonly Item[], others: readonly Item[]): Item[] {
+  const ids = new Set(items.map(({ id }) => id));
+  return [...items, ...others.filter(({ id }) => !ids.has(id))];
+}
+
+/** Comments made since stay, with their quotations, and so do later changes to older ones. */
+export async function restoreVersion(
+  context: Context,
+  session: Session,
+  documentId: string,
+  number: number,
+): Promise<void> {
+  const { text, images } = await readVersion(context, session, documentId, number);
+  for (const image of images) session.images.set(image.id, image);
+  await session.commit(
+    (project) => ({
+      ...changeDocument(project, documentId, ({ unreadable: _mended, ...document }) => ({
+        ...document,
+        paragraphs: text.paragraphs,
+        comments: withMissing(document.comments, text.comments),
+      })),
+      images: withMissing(project.images, images.map(imageOf)),
+    }),
+    { keepBefore: true },
+  );
+  reportUnreadableDocuments(context, session.project);
+}

@@ -1,0 +1,32 @@
+import type { Environment } from '../model/environment';
+import type { LibraryFiles } from './files';
+import type { Digest } from './folder/hash';
+
+/** The other tabs of a browser, which share one library. */
+export interface Tabs {
+  /** Resolves to the way to unlock, or to undefined if another tab has the lock. */
+  tryLock(projectId: string): Promise<(() => void) | undefined>;
+  whenUnlocked(projectId: string): Promise<void>;
+  /** Tells the other tabs that a project was saved or purged. */
+  announce(projectId: string): void;
+  onAnnouncement(listener: (projectId: string) => void): void;
+}
+
+/** Synchronous storage, by project id. A page that is closing gets no time to finish a real save. */
+export interface Journal {
+  projectIds(): string[];
+  read(projectId: string): string | undefined;
+  write(projectId: string, text: string): void;
+  clear(projectId: string): void;
+}
+
+/** What a platform gives the library. */
+export interface LibraryHost {
+  readonly files: LibraryFiles;
+  readonly env: Environment;
+  readonly digest?: Digest;
+  readonly tabs?: Tabs;
+  readonly journal?: Journal;
+  /** Hears of every failure that the library handles itself. */
+  readonly onError?: (error: unknown) => void;
+}

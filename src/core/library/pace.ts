@@ -1,0 +1,35 @@
+import type { Pause } from './folder/hash';
+
+const SLICE_MS = 8;
+
+export interface Pace {
+  readonly pause: Pause;
+  /** Runs a job during which nothing pauses: a hidden app's timers stop, and its save must not. */
+  hurry(job: () => Promise<void>): Promise<void>;
+}
+
+export function createPace(): Pace {
+  const sleepers = new Set<() => void>();
+  let hurried = 0;
+  let sliceStart = Date.now();
+
+  return {
+    async pause() {
+      if (hurried > 0 || Math.abs(Date.now() - sliceStart) < SLICE_MS) return;
+      await new Promise<void>((resolve) => {
+        const wake = (): void => {
+          sleepers.delete(wake);
+          resolve();
+        };
+        sleepers.add(wake);
+        setTimeout(wake, 0);
+      });
+      sliceStart = Date.now();
+    },
+    async hurry(job) {
+      hurried++;
+      sleepers.forEach((wake) => wake());
+      await job().finally(() => hurried--);
+    },
+  };
+}

@@ -1,0 +1,95 @@
+import { withoutConflicts, type ProjectBundle } from '../model/project';
+import type { Context } from './context';
+import { createFolder, removeFolder } from './disk/lifecycle';
+import { ProjectFolder, type Loaded } from './disk/ProjectFolder';
+import { readDeviceId, readTombstone } from './disk/records';
+import { filesOf, FORMAT_VERSION, type Manifest, type StoredProject } from './folder/manifest';
+import { advanceVersion } from './folder/version';
+import { TRASH_DAYS } from './library';
+import { writeDocuments, writeImages } from './session/contents';
+import { Session } from './session/Session';
+import type { Sessions } from './session/Sessions';
+import type { Tombstone } from './syncPort';
+import { ProjectUnavailable, reasonOf } from './unavailable';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+export function daysLeftInTrash(deletedAt: string, now: Date): number {
+  return Math.ceil(TRASH_DAYS - Math.max(now.getTime() - Date.parse(deletedAt), 0) / DAY_MS);
+}
+
+/** What is stored under an id. Throws `ProjectUnavailable` if something is, but cannot be read. */
+export async function findStored(context: Context, folder: ProjectFolder): Promise<Loaded | Tombstone | null> {
+  try {
+    return (await readTombstone(context, folder.id)) ?? (await folder.load());
+  } catch (error) {
+    if (reasonOf(error) === 'missing') return null;
+    throw error;
+  }
+}
+
+async function firstManifest(context: Context, project: StoredProject): Promise<Manifest> {
+  return { formatVersion: FORMAT_VERSION, version: advanceVersion({}, await readDeviceId(context)), project };
+}
+
+export async function addProject(context: Context, sessions: Sessions, bundle: ProjectBundle): Promise<void> {
+  const project = { ...bundle.project, updatedAt: context.env.now().toISOString() };
+  const { id } = project;
+  if (await findStored(context, new ProjectFolder(context, id))) throw new Error('The id is taken by another project');
+  const start = async (): Promise<Session> => {
+    const { folder, manifest } = await createFolder(context, id, async (created) => {
+      const images = await writeImages(context, created, project, { stored: new Map(), added: bundle.images });
+      return firstManifest(context, { ...project, images, documents: await writeDocuments(context, created, project) });
+    });
+    return new Session(context, folder, { project, manifest });
+  };
+  await sessions.use(id, () => undefined, start);
+}
+
+/** It copies files as they are, so no text is decoded and a damaged file is not made worse. */
+export async function duplicateProject(context: Context, sessions: Sessions, id: string, title: string): Promise<void> {
+  const { env, files } = context;
+  const copyId = env.newId();
+  const source = new ProjectFolder(context, id);
+  const copyFiles = async (copy: ProjectFolder): Promise<Manifest> => {
+    const { manifest } = await source.load();
+    for (const file of filesOf(manifest)) {
+      const bytes = await files.read(source.path(file.path));
+      if (bytes) await copy.put(file, bytes);
+      await context.pause();
+    }
+    const now = env.now().toISOString();
+    const fresh = { id: copyId, title, createdAt: now, updatedAt: now, deletedAt: null };
+    return firstManifest(context, withoutConflicts({ ...manifest.project, ...fresh }));
+  };
+  await context.inTurn(id, () => sessions.exclusively(copyId, () => createFolder(context, copyId, copyFiles)));
+}
+
+/** `isDue` has the last word, on what is really stored. */
+export function purgeProject(
+  context: Context,
+  sessions: Sessions,
+  id: string,
+  isDue?: (project: Pick<StoredProject, 'deletedAt'>) => boolean,
+): Promise<void> {
+  return sessions.exclusively(id, async (session) => {
+    const stored = await findStored(context, new ProjectFolder(context, id)).catch((error: unknown) => {
+      if (error instanceof ProjectUnavailable && !isDue) return null;
+      throw error;
+    });
+    if (stored && 'purged' in stored) return;
+    if (isDue && !(stored && !stored.isRecovered && isDue(session?.project ?? stored.manifest.project))) return;
+    // A project that cannot be read leaves no tombstone, so a sound copy in the cloud can come back.
+    const version = stored && advanceVersion(stored.manifest.version, await readDeviceId(context));
+    await removeFolder(context, id, version ? { id, version, purged: true } : undefined);
+    sessions.discard(id);
+  });
+}
+
+export async function purgeExpired(context: Context, sessions: Sessions): Promise<void> {
+  const isDue = ({ deletedAt }: { deletedAt: string | null }): boolean =>
+    deletedAt !== null && daysLeftInTrash(deletedAt, context.env.now()) <= 0;
+  for (const { id } of context.store.getState().summaries.filter(isDue)) {
+    await purgeProject(context, sessions, id, isDue).catch(context.onError);
+  }
+}

@@ -1,0 +1,205 @@
+import type { Project, ProjectBundle, ProjectChange } from '../../model/project';
+import type { Context } from '../context';
+import type { ProjectFolder } from '../disk/ProjectFolder';
+import { Pruner } from '../disk/Pruner';
+import { readDeviceId, renewDeviceId } from '../disk/records';
+import { StorageFull } from '../files';
+import { imageFile, type ImageEntry, type Manifest } from '../folder/manifest';
+import { advanceVersion } from '../folder/version';
+import { awaitsAcceptance, isSaveFailure, replaceNotices, setOpenProject } from '../state';
+import { Autosave } from './Autosave';
+import { isLargeDeletion, stamped } from './changes';
+import { writeDocuments, writeImages, type Saved } from './contents';
+import { journalEntry } from './journalEntry';
+
+const NO_IMAGES: ProjectBundle['images'] = new Map();
+
+export interface CommitOptions {
+  readonly images?: ProjectBundle['images'];
+  /** Keeps the project as it was in the history, however small the change. */
+  readonly keepBefore?: boolean;
+}
+
+/** One open project: how it stands in memory, what of that is saved, and the saving of the rest. */
+export class Session {
+  project: Project;
+  /** Every image stored since opening, by id, since an undo can bring one back. */
+  readonly images = new Map<string, ImageEntry>();
+  /** It opened at an older generation than the newest, and nothing has been saved over that yet. */
+  isRecovered = false;
+  /** The states before large deletions, oldest first, that are not yet in the history. */
+  private milestones: Project[] = [];
+  private isJournalled = false;
+  private isClosed = false;
+  private readonly autosave = new Autosave(() => this.saveUnattended());
+  private readonly pruner: Pruner;
+
+  constructor(
+    private readonly context: Context,
+    readonly folder: ProjectFolder,
+    public saved: Saved,
+  ) {
+    this.project = saved.project;
+    this.pruner = new Pruner(context, folder);
+    this.setSaved(saved);
+  }
+
+  get isUnsaved(): boolean {
+    return this.project !== this.saved.project || this.milestones.length > 0;
+  }
+
+  update(change: ProjectChange, isTyping = false): void {
+    const before = this.project;
+    const after = this.changed(change);
+    if (after === before) return;
+    if (isLargeDeletion(before, after)) this.milestones.push(before);
+    this.project = after;
+    this.autosave.changed(isTyping);
+    this.publish();
+  }
+
+  /** Takes up the unsaved work of a page that closed. */
+  resume(project: Project): void {
+    this.isJournalled = true;
+    if (isLargeDeletion(this.project, project)) this.milestones.push(this.project);
+    this.project = project;
+    this.saveUnattended();
+  }
+
+  /** Shows what sync has stored. Typing that came in meanwhile is the caller's to rule out. */
+  replace(saved: Saved): void {
+    this.project = saved.project;
+    this.setSaved(saved);
+    this.publish();
+  }
+
+  /** Undoes `replace` when its manifest could not be written. Typing since then stays, and is saved as our own. */
+  revert(saved: Saved): void {
+    if (!this.isUnsaved) this.project = saved.project;
+    this.saved = saved;
+    this.publish();
+  }
+
+  /** Rejects on failure, after reporting it and arranging to try again. */
+  save({ evenIfUnchanged = false } = {}): Promise<void> {
+    return this.inTurn(async () => {
+      try {
+        await this.writeMilestones();
+        if (this.isUnsaved || evenIfUnchanged) await this.write(this.project);
+      } catch (error) {
+        this.reportFailure(error);
+        throw error;
+      }
+      this.settle();
+    });
+  }
+
+  saveUnattended(): void {
+    this.save().catch(this.context.onError);
+  }
+
+  /** The change reaches memory only once it is stored. */
+  commit(change: ProjectChange, { images, keepBefore }: CommitOptions = {}): Promise<void> {
+    return this.inTurn(async () => {
+      await this.writeMilestones();
+      const before = this.project;
+      const after = this.changed(change);
+      if (keepBefore || isLargeDeletion(before, after)) await this.writeKept(before);
+      if (after !== this.saved.project) {
+        await this.write(after, images, () => (this.project = this.project === before ? after : this.changed(change)));
+      }
+      if (this.isUnsaved) this.autosave.changed(false);
+      this.settle();
+    });
+  }
+
+  /** From now until all is saved, the journal holds whatever the folder does not. */
+  journal(): void {
+    if (this.isUnsaved) this.isJournalled = true;
+    this.refreshJournal();
+  }
+
+  publish(): void {
+    setOpenProject(this.context, this.folder.id, { status: 'ready', project: this.project }, this.isUnsaved);
+  }
+
+  close(): void {
+    this.isClosed = true;
+    this.autosave.rest();
+  }
+
+  private inTurn(job: () => Promise<void>): Promise<void> {
+    return this.context.inTurn(this.folder.id, async () => (this.isClosed ? undefined : job()));
+  }
+
+  private changed(change: ProjectChange): Project {
+    return stamped(this.project, change(this.project), this.context.env.now().toISOString());
+  }
+
+  private setSaved(saved: Saved): void {
+    this.saved = saved;
+    for (const image of saved.manifest.project.images) this.images.set(image.id, image);
+  }
+
+  private async writeMilestones(): Promise<void> {
+    for (; this.milestones.length > 0; this.milestones.shift()) await this.writeKept(this.milestones[0]);
+  }
+
+  private async writeKept(project: Project): Promise<void> {
+    if (project !== this.saved.project || this.isRecovered) await this.write(project);
+    await this.folder.keep(this.saved.manifest);
+  }
+
+  private async write(project: Project, added = NO_IMAGES, onStored?: () => void): Promise<void> {
+    const { context, folder, saved } = this;
+    this.refreshJournal();
+    const manifest = await folder.transact(async (): Promise<Manifest> => {
+      const deviceId = await (this.isRecovered ? renewDeviceId(context) : readDeviceId(context));
+      if (project === saved.project) return saved.manifest;
+      const images = await writeImages(context, folder, project, { stored: this.images, added });
+      const documents = await writeDocuments(context, folder, project, saved);
+      const version = advanceVersion(saved.manifest.version, deviceId);
+      return { ...saved.manifest, version, project: { ...project, documents, images } };
+    });
+    this.isRecovered = false;
+    this.setSaved({ project, manifest });
+    onStored?.();
+    this.refreshJournal();
+  }
+
+  private refreshJournal(): void {
+    const { journal, onError } = this.context;
+    if (!journal || !this.isJournalled) return;
+    this.isJournalled = this.project !== this.saved.project;
+    try {
+      // Cleared first: an entry that is out of date must not outlive a failed write of the next one.
+      journal.clear(this.folder.id);
+      if (this.isJournalled) journal.write(this.folder.id, journalEntry(this.project, this.saved, this.images));
+    } catch (error) {
+      onError(error);
+    }
+  }
+
+  private reportFailure(error: unknown): void {
+    const { id: projectId, title } = this.project;
+    const kind = error instanceof StorageFull ? 'storage-full' : 'save-failed';
+    replaceNotices(this.context, projectId, isSaveFailure, [{ kind, projectId, title }]);
+    this.autosave.failed();
+    this.journal();
+  }
+
+  private settle(): void {
+    const { context, folder } = this;
+    if (!this.isUnsaved) this.autosave.rest();
+    this.refreshJournal();
+    replaceNotices(context, folder.id, isSaveFailure);
+    this.publish();
+    this.prune();
+  }
+
+  prune(): void {
+    if (awaitsAcceptance(this.context.store.getState(), this.folder.id)) return;
+    const spared = (): string[] => [...this.images.values()].map((image) => imageFile(image).path);
+    this.inTurn(() => this.pruner.prune(spared())).catch(this.context.onError);
+  }
+}

@@ -1,0 +1,126 @@
+import type { Context } from '../context';
+import { setListing, setOpenProject } from '../state';
+import { ProjectUnavailable, reasonOf } from '../unavailable';
+import { openSession } from './openSession';
+import type { Session } from './Session';
+
+/** Long enough to outlast a change of screen, and short enough for a second tab that is waiting. */
+const IDLE_MS = 1000;
+
+/** Opens projects, each under its lock, and closes those that nobody holds, so that memory stays bounded. */
+export class Sessions {
+  private readonly open = new Map<string, { session: Session; unlock: () => void }>();
+  private readonly holds = new Map<string, number>();
+  private readonly idleTimers = new Map<string, ReturnType<typeof setTimeout>>();
+
+  constructor(private readonly context: Context) {}
+
+  get(id: string): Session | undefined {
+    return this.open.get(id)?.session;
+  }
+
+  all(): Session[] {
+    return [...this.open.values()].map(({ session }) => session);
+  }
+
+  /** Runs a job on the project, which stays open until it ends. `start` makes the session if there is none. */
+  async use<Result>(
+    id: string,
+    job: (session: Session) => Result | Promise<Result>,
+    start: () => Promise<Session> = () => openSession(this.context, id),
+  ): Promise<Result> {
+    const release = this.pin(id);
+    try {
+      return await job(await this.context.inTurn(id, async () => this.get(id) ?? this.begin(id, start)));
+    } finally {
+      release();
+    }
+  }
+
+  hold(id: string): () => void {
+    const { tabs, onError } = this.context;
+    const release = this.pin(id);
+    let isHeld = true;
+    const attempt = (): Promise<void> =>
+      this.use(id, () => undefined).catch(async (error: unknown) => {
+        if (reasonOf(error) !== 'open-elsewhere') throw error;
+        await tabs?.whenUnlocked(id);
+        if (isHeld) await attempt();
+      });
+    attempt().catch(onError);
+    return () => {
+      if (!isHeld) return;
+      isHeld = false;
+      this.get(id)?.saveUnattended();
+      release();
+    };
+  }
+
+  /** Runs a job that writes a project's folder, in its turn and under its lock, without opening it. */
+  exclusively<Result>(id: string, job: (session: Session | undefined) => Promise<Result>): Promise<Result> {
+    return this.context.inTurn(id, async () => {
+      const session = this.get(id);
+      const unlock = session ? undefined : await this.lock(id);
+      return job(session).finally(unlock);
+    });
+  }
+
+  /** Closes a project that has been purged, held or not. */
+  discard(id: string): void {
+    this.end(id);
+    if (this.holds.has(id)) setOpenProject(this.context, id, { status: 'unavailable', reason: 'missing' });
+  }
+
+  private async lock(id: string): Promise<() => void> {
+    const unlock = await this.context.tryLock(id);
+    if (!unlock) throw new ProjectUnavailable('open-elsewhere');
+    return unlock;
+  }
+
+  private async begin(id: string, start: () => Promise<Session>): Promise<Session> {
+    let unlock: (() => void) | undefined;
+    try {
+      unlock = await this.lock(id);
+      setOpenProject(this.context, id, { status: 'loading' });
+      const session = await start();
+      this.open.set(id, { session, unlock });
+      session.publish();
+      return session;
+    } catch (error) {
+      unlock?.();
+      const reason = reasonOf(error);
+      setOpenProject(this.context, id, { status: 'unavailable', reason });
+      const isUnreadable = error instanceof ProjectUnavailable && (reason === 'damaged' || reason === 'newer-format');
+      if (isUnreadable) setListing(this.context, id, { id, reason });
+      throw error;
+    }
+  }
+
+  private end(id: string): void {
+    const open = this.open.get(id);
+    this.open.delete(id);
+    open?.session.close();
+    open?.unlock();
+    setOpenProject(this.context, id, undefined);
+  }
+
+  private pin(id: string): () => void {
+    this.holds.set(id, (this.holds.get(id) ?? 0) + 1);
+    return () => {
+      const left = (this.holds.get(id) ?? 1) - 1;
+      if (left > 0) this.holds.set(id, left);
+      else if (this.holds.delete(id)) this.closeWhenIdle(id);
+    };
+  }
+
+  private closeWhenIdle(id: string): void {
+    const close = async (): Promise<void> => {
+      if (this.holds.has(id)) return;
+      if (this.get(id)?.isUnsaved) this.closeWhenIdle(id);
+      else this.end(id);
+    };
+    clearTimeout(this.idleTimers.get(id));
+    const timer = setTimeout(() => void this.context.inTurn(id, close), IDLE_MS);
+    this.idleTimers.set(id, timer);
+  }
+}

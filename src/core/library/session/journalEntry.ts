@@ -1,0 +1,71 @@
+import { z } from 'zod';
+
+import type { Document } from '../../model/document';
+import type { Project } from '../../model/project';
+import type { Context } from '../context';
+import type { ProjectFolder } from '../disk/ProjectFolder';
+import { paragraphHtml, parseParagraph } from '../folder/body';
+import { entryOf, type TextFingerprint } from '../folder/entries';
+import { parseJsonText, validated } from '../folder/json';
+import { manifestSchema, type Fingerprint } from '../folder/manifest';
+import { commentSchema } from '../folder/modelSchemas';
+import { compareVersions } from '../folder/version';
+import { sharedEnds } from './changes';
+import { hasSameText, loadContents, savedDocuments, type Saved } from './contents';
+
+/** A document's saved text, with all but its first `head` and last `tail` paragraphs replaced by `lines`. */
+const editSchema = z.object({
+  head: z.int(),
+  tail: z.int(),
+  lines: z.array(z.string()),
+  comments: z.array(commentSchema),
+});
+type Edit = z.infer<typeof editSchema>;
+
+const entrySchema = z.object({ manifest: manifestSchema, edits: z.record(z.string(), editSchema) });
+
+const NO_TEXT: TextFingerprint = { hash: '0'.repeat(32), size: 0, wordCount: 0 };
+
+/** All that `project` has and `saved` has not, small enough to be written in the instant that a page closes. */
+export function journalEntry(project: Project, saved: Saved, storedImages: ReadonlyMap<string, Fingerprint>): string {
+  const known = savedDocuments(saved);
+  const edits: Record<string, Edit> = {};
+  const documents = project.documents.map((document) => {
+    const { id, paragraphs, comments } = document;
+    const old = known.get(id);
+    if (!old || !hasSameText(document, old.document)) {
+      const { head, tail } = sharedEnds(old?.document.paragraphs ?? [], paragraphs);
+      const lines = paragraphs.slice(head, paragraphs.length - tail).map(paragraphHtml);
+      edits[id] = { head, tail, lines, comments: [...comments] };
+    }
+    return entryOf(document, old?.entry ?? NO_TEXT);
+  });
+  const images = project.images.flatMap((image) => {
+    const fingerprint = storedImages.get(image.id);
+    return fingerprint ? [{ ...fingerprint, ...image }] : [];
+  });
+  return JSON.stringify({ manifest: { ...saved.manifest, project: { ...project, documents, images } }, edits });
+}
+
+function edited({ unreadable, ...document }: Document, { head, tail, lines, comments }: Edit): Document {
+  const old = unreadable ? [] : document.paragraphs;
+  const paragraphs = [...old.slice(0, head), ...lines.map(parseParagraph), ...old.slice(old.length - tail)];
+  return { ...document, comments, paragraphs: paragraphs.length > 0 ? paragraphs : document.paragraphs };
+}
+
+/** The project as it was when the entry was written, unless a later save has overtaken it. */
+export async function replayJournal(
+  context: Context,
+  folder: ProjectFolder,
+  saved: Saved,
+  text: string,
+): Promise<Project> {
+  const { manifest, edits } = validated(entrySchema, parseJsonText(text));
+  const isSavedSince = compareVersions(saved.manifest.version, manifest.version) !== 'equal';
+  if (isSavedSince && saved.project.updatedAt > manifest.project.updatedAt) return saved.project;
+  const base = await loadContents(context, folder, manifest.project, saved);
+  const documents = base.documents.map((document) =>
+    edits[document.id] ? edited(document, edits[document.id]) : document,
+  );
+  return { ...base, documents };
+}

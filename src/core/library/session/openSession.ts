@@ -1,0 +1,46 @@
+import type { Project } from '../../model/project';
+import type { Context } from '../context';
+import { isProjectId } from '../disk/paths';
+import { ProjectFolder, type Loaded } from '../disk/ProjectFolder';
+import { readTombstone, summaryOf } from '../disk/records';
+import { replaceNotices, setListing } from '../state';
+import { ProjectUnavailable } from '../unavailable';
+import { loadContents } from './contents';
+import { replayJournal } from './journalEntry';
+import { Session } from './Session';
+
+export function reportUnreadableDocuments(context: Context, { id: projectId, documents }: Project): void {
+  const notices = documents
+    .filter(({ unreadable, deletedAt }) => unreadable && deletedAt === null)
+    .map(({ id, title }) => ({ kind: 'unreadable-document' as const, projectId, documentId: id, title }));
+  replaceNotices(context, projectId, ({ kind }) => kind === 'unreadable-document', notices);
+}
+
+export function reportRecovery(context: Context, { manifest, generation }: Loaded): void {
+  const { id: projectId, title } = manifest.project;
+  const savedAt = new Date(generation.savedAt).toISOString();
+  setListing(context, projectId, summaryOf(manifest));
+  replaceNotices(context, projectId, ({ kind }) => kind === 'recovered', [
+    { kind: 'recovered', projectId, title, savedAt },
+  ]);
+}
+
+/** Reads a whole project. The caller holds its lock and its turn. */
+export async function openSession(context: Context, id: string): Promise<Session> {
+  if (!isProjectId(id) || (await readTombstone(context, id))) throw new ProjectUnavailable('missing');
+  const folder = new ProjectFolder(context, id);
+  const loaded = await folder.load();
+  const { manifest, isRecovered } = loaded;
+  const saved = { manifest, project: await loadContents(context, folder, manifest.project) };
+  const session = new Session(context, folder, saved);
+  session.isRecovered = isRecovered;
+  if (isRecovered) reportRecovery(context, loaded);
+
+  const entry = context.journal?.read(id);
+  if (entry !== undefined) {
+    const project = await replayJournal(context, folder, saved, entry).catch(context.onError);
+    session.resume(project ?? saved.project);
+  }
+  reportUnreadableDocuments(context, session.project);
+  return session;
+}

@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { describeCrash } from '@/core/library/describeCrash';
+
+import { settingsStore } from './settings';
+
+const STORAGE_KEY = 'foolscap.crashLog';
+const MOST_ENTRIES = 50;
+const SEPARATOR = '\n\n';
+
+let writing: Promise<unknown> = Promise.resolve();
+
+/** The oldest first. */
+export async function readCrashLog(): Promise<string[]> {
+  await writing;
+  return (await AsyncStorage.getItem(STORAGE_KEY))?.split(SEPARATOR) ?? [];
+}
+
+export async function clearCrashLog(): Promise<void> {
+  await writing;
+  await AsyncStorage.removeItem(STORAGE_KEY);
+}
+
+/** Notes a failure on this device, if the writer has turned crash reporting on. It never rejects. */
+export async function logCrash(error: unknown): Promise<void> {
+  if (!settingsStore.getState().crashReports) return;
+  const entry = describeCrash(error, new Date());
+  const append = async (entries: string[]): Promise<void> =>
+    AsyncStorage.setItem(STORAGE_KEY, [...entries, entry].slice(-MOST_ENTRIES).join(SEPARATOR));
+  // A log that cannot be written has nowhere to say so.
+  writing = Promise.allSettled([readCrashLog().then(append)]);
+  await writing;
+}

@@ -1,0 +1,20 @@
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
+import { AppState } from 'react-native';
+
+import type { LibraryHost } from '@/core/library/host';
+import type { Library } from '@/core/library/library';
+
+import { storageFiles } from './storageFiles';
+
+export const storageHost: Omit<LibraryHost, 'env'> = {
+  files: storageFiles,
+  digest: async (bytes) => new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>)),
+};
+
+/** Saves whenever the app leaves the foreground, after which the system may end it without a word. */
+export function saveOnLeaving(library: Library): () => void {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state !== 'active') void library.flushUrgently();
+  });
+  return () => subscription.remove();
+}

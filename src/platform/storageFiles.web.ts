@@ -1,0 +1,58 @@
+import { createStore, get, promisifyRequest } from 'idb-keyval';
+
+import { StorageFull, type LibraryFiles } from '@/core/library/files';
+
+const withFiles = createStore('foolscap', 'files');
+
+/** `0` is the character after `/`, so this is every path inside the folder. */
+const inside = (folder: string): IDBKeyRange => IDBKeyRange.bound(`${folder}/`, `${folder}0`, false, true);
+
+function change(request: (files: IDBObjectStore) => void): Promise<void> {
+  return withFiles('readwrite', (files) => {
+    request(files);
+    return promisifyRequest<void>(files.transaction);
+  });
+}
+
+/** The cursor jumps over each subfolder, so listing the projects does not visit their files. */
+function namesIn(files: IDBObjectStore, folder: string): Promise<string[]> {
+  const names: string[] = [];
+  const request = files.openKeyCursor(inside(folder));
+  return new Promise((resolve, reject) => {
+    request.onerror = () => reject(request.error);
+    request.onsuccess = () => {
+      const cursor = request.result;
+      if (!cursor) return resolve(names);
+      const [name, ...deeper] = String(cursor.key).slice(`${folder}/`.length).split('/');
+      names.push(name);
+      cursor.continue(deeper.length > 0 ? `${folder}/${name}0` : undefined);
+    };
+  });
+}
+
+let isPersistenceRequested = false;
+
+/** Asked at the first write, when there is something to lose. Without it a browser may evict the library. */
+function requestPersistence(): void {
+  if (isPersistenceRequested || !window.isSecureContext) return;
+  isPersistenceRequested = true;
+  void navigator.storage.persist();
+}
+
+export const storageFiles: LibraryFiles = {
+  list: (folder) => withFiles('readonly', (files) => namesIn(files, folder)),
+  read: (path) => get<Uint8Array>(path, withFiles),
+  async write(path, bytes) {
+    requestPersistence();
+    // A view would be stored with the whole of its buffer.
+    const own = bytes.byteLength === bytes.buffer.byteLength ? bytes : bytes.slice();
+    await change((files) => files.put(own, path)).catch((error: unknown) => {
+      throw error instanceof DOMException && error.name === 'QuotaExceededError' ? new StorageFull() : error;
+    });
+  },
+  remove: (path) =>
+    change((files) => {
+      files.delete(path);
+      files.delete(inside(path));
+    }),
+};
