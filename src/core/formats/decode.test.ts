@@ -18,15 +18,15 @@ test.each([
   ['CRLF', utf8(TEXT.replace(/\n/g, '\r\n'))],
   ['CR', utf8(TEXT.replace(/\n/g, '\r'))],
   ['decomposed accents', utf8(TEXT.normalize('NFD'))],
-])('%s gives the same text', (_name, bytes) => {
-  expect(decodeText(Uint8Array.from(bytes))).toBe(TEXT);
+])('%s gives the same text', async (_name, bytes) => {
+  expect(await decodeText(Uint8Array.from(bytes))).toBe(TEXT);
 });
 
-test('a first accent late in a long Windows file is read', () => {
+test('a first accent late in a long Windows file is read', async () => {
   const text = `${'Plain words. '.repeat(20_000)}Café.`;
-  expect(decodeText(Uint8Array.from(windows(text))).slice(-5)).toBe('Café.');
+  expect((await decodeText(Uint8Array.from(windows(text)))).slice(-5)).toBe('Café.');
 });
 
-test('no bytes are no text', () => {
-  expect(decodeText(new Uint8Array())).toBe('');
+test('no bytes are no text', async () => {
+  expect(await decodeText(new Uint8Array())).toBe('');
 });

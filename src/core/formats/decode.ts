@@ -1,10 +1,11 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { chardet } from 'jschardet';
 
 const ENCODINGS = ['utf-8', 'windows-1252', 'utf-16-le', 'utf-16-be'];
 
 /** The text of a file as people save it: without its BOM, with composed accents and with LF line ends. */
-export function decodeText(bytes: Uint8Array): string {
+export async function decodeText(bytes: Uint8Array): Promise<string> {
+  // Loaded here, so that its megabyte stays out of the chunk that several readers share with the first screen.
+  const { chardet } = await import('jschardet');
   // With the default `maxBytes`, an accent late in a long file is misread.
   const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: Math.max(bytes.length, 1) });
   return legacyHookDecode(bytes, encoding?.replace('-16-', '-16') ?? 'utf-8')

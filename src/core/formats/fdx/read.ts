@@ -2,6 +2,7 @@ import { createParagraph } from '../../model/paragraph';
 import { standardStyleSheet } from '../../model/templates';
 import type { ReadContext, ReadResult } from '../format';
 import { importedProject, type ImportedDocument } from '../importedProject';
+import { during } from '../progress';
 import { UnreadableFile } from '../unreadable';
 import { childOf, parseXmlInSlices } from '../xml';
 import { readRunningText } from './readRunningText';
@@ -12,12 +13,12 @@ import { readTitlePage } from './readTitlePage';
 const XML_SHARE = 0.7;
 
 export async function readFdx(text: string, context: ReadContext): Promise<ReadResult> {
-  const root = await parseXmlInSlices(text, (progress) => context.pause(progress * XML_SHARE));
+  const root = await parseXmlInSlices(text, during(context.pause, 0, XML_SHARE));
   const content = childOf(root, 'Content');
   if (root.name !== 'FinalDraft' || !content) throw new UnreadableFile('damaged', 'The XML holds no script.');
 
   const styles = readStyles(root, standardStyleSheet('screenplay', context.language, context.env.newId()));
-  const pause = (progress: number): Promise<void> => context.pause(XML_SHARE + progress * (1 - XML_SHARE));
+  const pause = during(context.pause, XML_SHARE, 1);
   const { cards, simplified, ...script } = await readScript(root, content, styles, { ...context, pause });
   const { front, further } = readTitlePage(root);
   const documents: ImportedDocument[] = [

@@ -3,14 +3,13 @@ import sortedLastIndex from 'lodash/sortedLastIndex';
 import type { ImportedCard } from '../../cards/importedCard';
 import type { Comment } from '../../model/document';
 import { createParagraph, plainText, type Paragraph } from '../../model/paragraph';
+import { eachInSlices } from '../eachInSlices';
 import type { ReadContext, Simplification } from '../format';
 import { childOf, childrenOf, textOf, type XmlElement } from '../xml';
 import { UNPRINTED_NOTE_TYPES } from './elements';
 import { flagOf } from './readAttributes';
 import { linesOf, ownText, readParagraph } from './readParagraph';
 import type { ElementStyles } from './readStyles';
-
-const PARAGRAPHS_PER_PAUSE = 500;
 
 export interface Script {
   readonly id: string;
@@ -89,9 +88,7 @@ export async function readScript(
       return !unprinted;
     });
 
-  const elements = [...flattened(content)];
-  for (const [index, [element, attributes]] of elements.entries()) {
-    if (index % PARAGRAPHS_PER_PAUSE === 0) await pause(index / elements.length);
+  await eachInSlices([...flattened(content)], pause, ([element, attributes]) => {
     const notes = restoreUnprinted(childrenOf(element, 'ScriptNote'));
     const paragraph = readParagraph(element, styles, script.simplified);
     const properties = childOf(element, 'SceneProperties');
@@ -103,7 +100,7 @@ export async function readScript(
     if (hasCard) cards.push({ title: title.trim() || heading, summary, color, documentId: script.id, sceneId: id });
     addParagraph({ ...paragraph, ...attributes, ...(id && { id }) });
     for (const text of [...notes.map(noteText), ...arcBeats(properties)]) addComment(text, paragraphs.length - 1);
-  }
+  });
 
   for (const note of childrenOf(childOf(root, 'ScriptNotes'), 'ScriptNote')) {
     const offset = parseInt(note.attributes.Range ?? '', 10);

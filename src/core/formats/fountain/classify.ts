@@ -51,7 +51,7 @@ function cue(text: string): Element {
 function forcedAnywhere({ text }: Line): Element | undefined {
   if (text[0] === '!') return { style: 'action', markup: text.slice(1) };
   if (text[0] === '~') return { style: 'lyrics', markup: text.slice(1).trimStart() };
-  if (text[0] !== '>' || !text.endsWith('<')) return undefined;
+  if (text[0] !== '>' || !text.endsWith('<') || text.endsWith('\\<')) return undefined;
   return { style: 'action', markup: text.slice(1, -1).trim(), attributes: CENTRED };
 }
 

@@ -30,6 +30,6 @@ export function isParentheticalLine(line: string): boolean {
 export const HELD_LINE = '  ';
 
 /** What a backslash makes literal. */
-export const ESCAPABLE = '\\*_[]/#=~(^!>';
+export const ESCAPABLE = '\\*_[]/#=~(^!><';
 
-export const SCENE_NUMBER = /#([^#\s]{1,20})#$/;
+export const SCENE_NUMBER = /#([^#\s\\]{1,20})#$/;

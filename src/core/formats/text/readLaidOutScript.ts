@@ -1,4 +1,6 @@
+import { oneLine } from '../../cards/shorten';
 import { createParagraph, type Paragraph } from '../../model/paragraph';
+import { eachInSlices } from '../eachInSlices';
 import type { ReadContext, ReadResult } from '../format';
 import { hasHeadingPrefix, isCapitals, isCueLine, isTransitionLine } from '../fountain/syntax';
 import { importedProject } from '../importedProject';
@@ -6,7 +8,6 @@ import { titlePageFromLayout, type LaidOutLine } from '../titlePageLayout';
 import { expandTabs, LEAST_CUE_INDENT, MARGIN_NUMBER } from './shape';
 import { hadRoomFor, indentOf, wrapJoint } from './unwrap';
 
-const BLOCKS_PER_PAUSE = 1000;
 const TRANSITION_INDENT = 35;
 const LONGEST_TITLE_PAGE = 66;
 /** A line with this much room left was ended on purpose. */
@@ -41,7 +42,11 @@ function heading(block: readonly string[]): Paragraph | undefined {
   if (isNumberedTwice) text = text.slice(0, -number[1].length);
   if (!(isNumberedTwice || hasHeadingPrefix(text)) || !isCapitals(text.slice(0, 3))) return undefined;
   const rest = block.slice(1).every(isCapitals) ? block.slice(1) : [];
-  return createParagraph('scene-heading', rejoin([text, ...rest], 0), number ? { sceneNumber: number[1] } : undefined);
+  return createParagraph(
+    'scene-heading',
+    oneLine([text, ...rest].join(' ')),
+    number ? { sceneNumber: number[1] } : undefined,
+  );
 }
 
 function speech(lines: readonly string[]): Paragraph[] {
@@ -128,10 +133,7 @@ export async function readLaidOutScript(source: readonly string[], context: Read
   const titleLines = titlePageLines(lines, margin);
   const blocks = mendSpeeches(blocksOf(unpaged.slice(titleLines.length)));
   const paragraphs: Paragraph[][] = [];
-  for (const [index, block] of blocks.entries()) {
-    if (index % BLOCKS_PER_PAUSE === 0) await context.pause(index / blocks.length);
-    paragraphs.push(paragraphsOf(block, margin));
-  }
+  await eachInSlices(blocks, context.pause, (block) => paragraphs.push(paragraphsOf(block, margin)));
   return importedProject(context, {
     kind: 'screenplay',
     ...(titleLines.length > 0 && titlePageFromLayout(titleLines.filter(({ text }) => text !== ''))),

@@ -1,10 +1,11 @@
 import { createParagraph, type Paragraph, type Run } from '../../model/paragraph';
+import { eachInSlices } from '../eachInSlices';
 import type { ReadContext, ReadResult } from '../format';
 import { importedProject } from '../importedProject';
+import { during } from '../progress';
 import { splitChapters } from './chapters';
 import { unwrap, wrapWidth } from './unwrap';
 
-const PARAGRAPHS_PER_PAUSE = 1000;
 const FRONT_PARAGRAPHS = 20;
 const ITALIC = /(^|[^\wÀ-ÿ])_([^\s_](?:[^_]*[^\s_])?)_(?![\wÀ-ÿ]+_)/g;
 
@@ -31,10 +32,7 @@ export async function readProse(lines: readonly string[], context: ReadContext):
   await context.pause(0.2);
   const texts = unwrap(lines, width);
   const paragraphs: Paragraph[] = [];
-  for (const [index, text] of texts.entries()) {
-    if (index % PARAGRAPHS_PER_PAUSE === 0) await context.pause(0.6 + (0.3 * index) / texts.length);
-    paragraphs.push(proseParagraph(text));
-  }
+  await eachInSlices(texts, during(context.pause, 0.6, 0.9), (text) => paragraphs.push(proseParagraph(text)));
   return importedProject(context, {
     kind: 'manuscript',
     title: declared(texts, /^(?:title|titre|título) ?: +/i),

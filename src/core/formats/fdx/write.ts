@@ -1,0 +1,102 @@
+import type { IndexCard } from '../../model/card';
+import { isPrinted } from '../../model/elements';
+import { plainText, type Run } from '../../model/paragraph';
+import { printedRuns } from '../../model/printed';
+import { findStyle, type ParagraphStyle, type StyleSheet } from '../../model/styles';
+import { titlePlacement } from '../../model/titleBlock';
+import { CARD_HEX } from '../cardColors';
+import { eachInSlices } from '../eachInSlices';
+import type { PreparedExport, WriteContext } from '../format';
+import { isSpoken, scriptFlow, type FlowItem } from '../scriptFlow';
+import { xmlTag } from '../xml';
+import { UNPRINTED_NOTE_TYPES } from './elements';
+import {
+  block,
+  changedAttributes,
+  layoutAttributes,
+  letteringAttributes,
+  plainParagraphs,
+  textTag,
+  wideColor,
+} from './writeAttributes';
+import { settings, titlePage } from './writeSettings';
+
+const DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="no" ?>';
+
+function note(text: string, attributes?: Record<string, string | undefined>): string {
+  return xmlTag('ScriptNote', attributes, plainParagraphs(text).join(''));
+}
+
+/** A paragraph's comments and whatever of it does not print. */
+function notesOf({ paragraph, role, comments }: FlowItem): string[] {
+  const Type = UNPRINTED_NOTE_TYPES[role] ?? UNPRINTED_NOTE_TYPES.boneyard;
+  const Name = role === 'section' ? '#'.repeat(paragraph.level ?? 1) : undefined;
+  const hidden = isPrinted(paragraph) ? paragraph.runs.filter((run) => run.omitted) : [{ text: plainText(paragraph) }];
+  return [...hidden.map(({ text }) => note(text, { Type, Name })), ...comments.map(({ text }) => note(text))];
+}
+
+function text(run: Run, style: ParagraphStyle, element: ParagraphStyle): string {
+  if (Object.keys(run).length === 1 && style.allCaps === element.allCaps) return textTag(run.text);
+  const attributes = changedAttributes(letteringAttributes({ ...style, ...run }), letteringAttributes(element));
+  return textTag(run.text, { ...attributes, Color: run.color && wideColor(run.color) });
+}
+
+function sceneProperties({ title, summary, color }: IndexCard): string {
+  const content = summary && xmlTag('Summary', {}, plainParagraphs(summary).join(''));
+  return xmlTag(
+    'SceneProperties',
+    { Title: title, Color: color === 'grey' ? undefined : wideColor(CARD_HEX[color]) },
+    content,
+  );
+}
+
+function paragraphTag({ paragraph, style, role }: FlowItem, sheet: StyleSheet, opening: string): string {
+  const element = findStyle(sheet, style.key);
+  const hasOverrides = Object.keys(paragraph).length > 2 || element.key !== style.key;
+  const attributes = {
+    Type: element.name,
+    Number: role === 'scene-heading' ? paragraph.sceneNumber : undefined,
+    ...(hasOverrides && changedAttributes(layoutAttributes(style, sheet.page), layoutAttributes(element, sheet.page))),
+  };
+  const texts = printedRuns(paragraph, style.allCaps).map((run) => text(run, style, element));
+  return xmlTag('Paragraph', attributes, opening + (texts.join('') || textTag('')));
+}
+
+/** Wraps each pair of speeches that stand side by side. */
+function withDualDialogue(written: readonly { item: FlowItem; tag: string }[]): string[] {
+  const groups: { tags: string[]; speeches: number }[] = [];
+  for (const { item, tag } of written) {
+    const last = groups[groups.length - 1];
+    const isCue = item.role === 'character';
+    const pairsUp = isCue && item.paragraph.dual && last?.speeches === 1;
+    if (pairsUp) last.speeches++;
+    if (pairsUp || (last?.speeches && (isSpoken(item.role) || item.role === 'lyrics'))) last.tags.push(tag);
+    else groups.push({ tags: [tag], speeches: isCue ? 1 : 0 });
+  }
+  return groups.flatMap(({ tags, speeches }) =>
+    speeches === 2 ? [xmlTag('Paragraph', {}, block('DualDialogue', {}, tags))] : tags,
+  );
+}
+
+export async function writeFdx({ project }: PreparedExport, { pause }: WriteContext): Promise<Uint8Array> {
+  const { items, unanchored } = scriptFlow(project);
+  const cards = new Map(project.cards.map((card) => [card.sceneId, card]));
+  const written: { item: FlowItem; tag: string }[] = [];
+  let notes = '';
+  await eachInSlices(items, pause, (item) => {
+    notes += notesOf(item).join('');
+    if (!isPrinted(item.paragraph)) return;
+    const card = item.paragraph.id === undefined ? undefined : cards.get(item.paragraph.id);
+    written.push({ item, tag: paragraphTag(item, project.styleSheet, (card ? sceneProperties(card) : '') + notes) });
+    notes = '';
+  });
+  notes += unanchored.map((comment) => note(comment.text)).join('');
+
+  const root = block('FinalDraft', { DocumentType: 'Script', Template: 'No', Version: 1 }, [
+    block('Content', {}, withDualDialogue(written)),
+    ...(titlePlacement(project) === 'none' ? [] : [titlePage(project)]),
+    ...settings(project),
+    ...(notes === '' ? [] : [xmlTag('UnanchoredScriptNotes', {}, notes)]),
+  ]);
+  return new TextEncoder().encode(`${DECLARATION}\n${root}\n`);
+}

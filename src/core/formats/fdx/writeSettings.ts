@@ -1,0 +1,104 @@
+import type { RunningText } from '../../model/document';
+import { ALIGNMENTS, type Alignment } from '../../model/paragraph';
+import { fillSlot } from '../../model/printed';
+import type { Project } from '../../model/project';
+import { findStyle, type ParagraphStyle, type StyleSheet } from '../../model/styles';
+import { titleBlock } from '../../model/titleBlock';
+import { xmlTag } from '../xml';
+import { ALIGNMENT_NAMES, PAPER_INCHES, POINTS_PER_INCH, UNPRINTED_NOTE_TYPES } from './elements';
+import { block, layoutAttributes, letteringAttributes, plainParagraphs, textTag, yesNo } from './writeAttributes';
+
+/** Final Draft breaks pages by these six and General, so the other elements name the nearest. */
+const PAGINATED_AS: Readonly<Record<string, string | undefined>> = {
+  shot: 'scene-heading',
+  lyrics: 'dialogue',
+  'new-act': 'general',
+  'end-of-act': 'general',
+};
+const TITLE_PAGE_ROWS = 54;
+
+function elementSettings(style: ParagraphStyle, sheet: StyleSheet): string {
+  const role = style.paginateAs ?? style.key;
+  return block('ElementSettings', { Type: style.name }, [
+    xmlTag('FontSpec', letteringAttributes(style)),
+    xmlTag('ParagraphSpec', { ...layoutAttributes(style, sheet.page), Leading: 'Regular', Spacing: style.lineSpacing }),
+    xmlTag('Behavior', {
+      PaginateAs: findStyle(sheet, PAGINATED_AS[role] ?? role).name,
+      ReturnKey: findStyle(sheet, style.nextStyleKey).name,
+    }),
+  ]);
+}
+
+const isShown = (slots: RunningText): boolean => ALIGNMENTS.some((slot) => slots[slot] !== '');
+
+function runningText(name: string, slots: RunningText, project: Project): string {
+  const slot = (key: Alignment): string =>
+    fillSlot(slots[key], project)
+      .map((text) => text && textTag(text))
+      .join(xmlTag('DynamicLabel', { Type: 'Page #' }));
+  const tabStops =
+    xmlTag('Tabstop', { Position: '4.50', Type: 'Center' }) + xmlTag('Tabstop', { Position: '7.25', Type: 'Right' });
+  const line = ALIGNMENTS.map(slot).join(textTag('\t')) + xmlTag('Tabstops', {}, tabStops);
+  return xmlTag(name, {}, xmlTag('Paragraph', { Alignment: 'Left', LeftIndent: '1.50', RightIndent: '-1.00' }, line));
+}
+
+export function settings(project: Project): string[] {
+  const { styles, page, continuations } = project.styleSheet;
+  const [{ header, footer }] = project.documents;
+  const { width, height } = PAPER_INCHES[page.paper];
+  const marksBreaks = yesNo(continuations.atPageBreaks);
+  const visibility = { HeaderVisible: yesNo(isShown(header)), FooterVisible: yesNo(isShown(footer)) };
+  const margins = {
+    TopMargin: Math.round(page.topIn * POINTS_PER_INCH),
+    BottomMargin: Math.round(page.bottomIn * POINTS_PER_INCH),
+  };
+  return [
+    block('HeaderAndFooter', { ...visibility, HeaderFirstPage: 'No', FooterFirstPage: 'Yes', StartingPage: 1 }, [
+      runningText('Header', header, project),
+      runningText('Footer', footer, project),
+    ]),
+    block('PageLayout', { ...margins, HeaderMargin: 36, FooterMargin: 36, BreakDialogueAndActionAtSentences: 'Yes' }, [
+      xmlTag('PageSize', { Height: height.toFixed(2), Width: width.toFixed(2) }),
+    ]),
+    ...styles
+      .filter(({ key }) => !UNPRINTED_NOTE_TYPES[key])
+      .map((style) => elementSettings(style, project.styleSheet)),
+    block('MoresAndContinueds', {}, [
+      xmlTag('DialogueBreaks', {
+        AutomaticCharacterContinueds: yesNo(continuations.afterAction),
+        BottomOfPage: marksBreaks,
+        DialogueBottom: continuations.more,
+        DialogueTop: continuations.continued,
+        TopOfNext: marksBreaks,
+      }),
+    ]),
+  ];
+}
+
+/** Final Draft's title page is free layout, so blank lines put each part on its row. */
+export function titlePage(project: Project): string {
+  const { title, credit, author, source, notes, draftDate, contact, copyright } = titleBlock(project, 0);
+  const rows: string[] = [];
+  const place = (text: string, row: number, alignment: Alignment): void => {
+    if (text === '') return;
+    const attributes = {
+      Alignment: ALIGNMENT_NAMES[alignment],
+      LeftIndent: '1.00',
+      RightIndent: '7.50',
+      SpaceBefore: 0,
+    };
+    const gap = '\n'.repeat(Math.max(row - 1 - rows.length, 1));
+    rows.push(...plainParagraphs(gap + text, attributes));
+  };
+  const footRows = [notes, draftDate, contact, copyright].filter(Boolean).join('\n\n').split('\n').length;
+  place(title, 18, 'center');
+  place(credit, 22, 'center');
+  place(author, 25, 'center');
+  place(source, 30, 'center');
+  const footRow = TITLE_PAGE_ROWS - footRows;
+  place(notes, footRow, 'center');
+  place(draftDate, footRow, 'right');
+  place(contact, footRow, 'left');
+  place(copyright, footRow, 'left');
+  return block('TitlePage', {}, [block('Content', {}, rows)]);
+}

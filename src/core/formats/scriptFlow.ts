@@ -1,0 +1,48 @@
+import type { Comment } from '../model/document';
+import { styleSheetFor } from '../model/documents';
+import { isPrinted } from '../model/elements';
+import type { Paragraph } from '../model/paragraph';
+import { chapterHeading } from '../model/printed';
+import { runsOn } from '../model/printedFlow';
+import type { Project } from '../model/project';
+import { effectiveStyle, type ParagraphStyle } from '../model/styles';
+
+export interface FlowItem {
+  readonly paragraph: Paragraph;
+  readonly style: ParagraphStyle;
+  /** The built-in element that it behaves as. */
+  readonly role: string;
+  /** The comments whose anchors end here. */
+  readonly comments: readonly Comment[];
+}
+
+export interface ScriptFlow {
+  readonly items: readonly FlowItem[];
+  /** The comments whose words were deleted. */
+  readonly unanchored: readonly Comment[];
+}
+
+export const isSpoken = (role: string): boolean => role === 'dialogue' || role === 'parenthetical';
+
+/** The chosen documents as one script, unprinted text included, for the formats that hold nothing but a script. */
+export function scriptFlow(project: Project): ScriptFlow {
+  const items: FlowItem[] = [];
+  const unanchored: Comment[] = [];
+  for (const [place, document] of project.documents.entries()) {
+    const heading = chapterHeading(document);
+    const paragraphs = (heading ? [heading] : []).concat(document.paragraphs.filter(({ imageId }) => !imageId));
+    const opener = paragraphs.findIndex(isPrinted);
+    if (place > 0 && opener >= 0 && !runsOn(project, project.documents[place - 1], document)) {
+      paragraphs[opener] = { ...paragraphs[opener], pageBreakBefore: true };
+    }
+    const lastAnchor = new Map<string, Comment[]>();
+    for (const paragraph of paragraphs) {
+      const style = effectiveStyle(styleSheetFor(project, document), paragraph);
+      const comments: Comment[] = [];
+      for (const run of paragraph.runs) run.comments?.forEach((id) => lastAnchor.set(id, comments));
+      items.push({ paragraph, style, role: style.paginateAs ?? style.key, comments });
+    }
+    for (const comment of document.comments) (lastAnchor.get(comment.id) ?? unanchored).push(comment);
+  }
+  return { items, unanchored };
+}
