@@ -24,6 +24,10 @@ function localProjects({ library, ledger, target }: SyncContext, scope: Scope): 
     .map(({ id }) => id);
 }
 
+export function hasChanges(context: SyncContext): boolean {
+  return localProjects(context, 'changes').length > 0;
+}
+
 async function projectsMadeElsewhere({ library, files }: SyncContext): Promise<string[]> {
   const entries = await files.list('');
   const { summaries, tombstones, unreadable } = library.store.getState();
@@ -71,6 +75,7 @@ export async function syncTarget(context: SyncContext, scope: Scope): Promise<Ou
     await visit(localProjects(context, scope));
     // The conflicted copies that were just made.
     await visit(localProjects(context, 'changes'));
+    await ledger.changeConnections({ lastSyncedAt: context.env.now().toISOString() });
     return { problem: null, projects: Object.fromEntries(Object.entries(projects).filter(([id]) => visited.has(id))) };
   } catch (error) {
     return { problem: problemOf(error), projects };

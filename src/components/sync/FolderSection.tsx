@@ -1,0 +1,45 @@
+import FolderGlyph from 'lucide-static/icons/folder-sync.svg';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SectionHeading } from '@/components/ui/layout/SectionHeading';
+import { ToggleRow } from '@/components/ui/pickers/ToggleRow';
+import { Button } from '@/components/ui/primitives/Button';
+import { Notice } from '@/components/ui/primitives/Notice';
+import { isPassing } from '@/core/sync/failure';
+import { useSyncAction } from '@/hooks/useSyncAction';
+import { useSyncState } from '@/hooks/useSyncState';
+
+export function FolderSection({ canPick, onConnected }: { canPick: boolean; onConnected: () => void }): ReactElement {
+  const { t } = useTranslation('sync');
+  const act = useSyncAction();
+  const folder = useSyncState((sync) => sync.connections.platformCloud);
+  const problem = useSyncState((sync) => sync.status.platformCloud.problem);
+  const hint = canPick ? t('folder.hint') : t('folder.unavailable');
+  return (
+    <>
+      <SectionHeading title={t('folder.title')} />
+      <ToggleRow
+        glyph={FolderGlyph}
+        label={t('folder.toggle')}
+        detail={folder?.name || hint}
+        on={folder !== null}
+        disabled={!canPick}
+        onChange={(on) =>
+          void act((service) => (on ? service.connectFolder().then(onConnected) : service.disconnect('platformCloud')))
+        }
+      />
+      {problem && (
+        <Notice isError={!isPassing(problem)} message={t(`problems.${problem}`)}>
+          {problem === 'access-lapsed' && (
+            <Button
+              look="plain"
+              label={t('remedies.access-lapsed')}
+              onPress={() => void act((service) => service.renewFolder())}
+            />
+          )}
+        </Notice>
+      )}
+    </>
+  );
+}

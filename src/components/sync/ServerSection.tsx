@@ -1,0 +1,51 @@
+import ServerGlyph from 'lucide-static/icons/server.svg';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/components/ui/layout/Row';
+import { SectionHeading } from '@/components/ui/layout/SectionHeading';
+import { Button } from '@/components/ui/primitives/Button';
+import { Notice } from '@/components/ui/primitives/Notice';
+import { isPassing } from '@/core/sync/failure';
+import { useSyncAction } from '@/hooks/useSyncAction';
+import { useSyncState } from '@/hooks/useSyncState';
+import type { SyncService } from '@/providers/sync/service';
+
+import { ServerForm } from './ServerForm';
+
+export function ServerSection({
+  service,
+  onConnected,
+}: {
+  service: SyncService;
+  onConnected: () => void;
+}): ReactElement {
+  const { t } = useTranslation('sync');
+  const act = useSyncAction();
+  const connection = useSyncState((sync) => sync.connections.cloudFiles);
+  const problem = useSyncState((sync) => sync.status.cloudFiles.problem);
+  const isSignedOut = problem === 'signed-out';
+  return (
+    <>
+      <SectionHeading title={t('server.title')} />
+      {connection && (
+        <Row
+          glyph={ServerGlyph}
+          label={isSignedOut ? t('server.disconnected') : t('server.connected')}
+          detail={connection.address}
+          trailing={
+            <Button
+              look="plain"
+              label={isSignedOut ? t('server.forget') : t('server.disconnect')}
+              onPress={() => void act(() => service.disconnect('cloudFiles'))}
+            />
+          }
+        />
+      )}
+      {problem && <Notice isError={!isPassing(problem)} message={t(`problems.${problem}`)} />}
+      {(!connection || isSignedOut) && (
+        <ServerForm service={service} earlier={connection} onConnected={connection ? undefined : onConnected} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SectionHeading } from '@/components/ui/layout/SectionHeading';
+import { connectedTargets, conflictsIn } from '@/core/sync/badge';
+import { living } from '@/core/model/lists';
+import type { RemoteTarget } from '@/core/sync/records';
+import { useLibraryState } from '@/hooks/useLibraryState';
+import { useSyncState } from '@/hooks/useSyncState';
+import { KeyboardAwareScrollView } from '@/platform/keyboard';
+import type { SyncService } from '@/providers/sync/service';
+
+import { ConflictCard } from './ConflictCard';
+import { FolderSection } from './FolderSection';
+import { ProjectTargetRow } from './ProjectTargetRow';
+import { ServerSection } from './ServerSection';
+import { SyncOffer } from './SyncOffer';
+import { SyncSummary } from './SyncSummary';
+
+export function SyncSettings({ service }: { service: SyncService }): ReactElement {
+  const { t } = useTranslation('sync');
+  const { bottom } = useSafeAreaInsets();
+  const summaries = useLibraryState((state) => state.summaries);
+  const isConnected = useSyncState((sync) => connectedTargets(sync).length > 0);
+  const projects = useMemo(() => (isConnected ? living(summaries) : []), [isConnected, summaries]);
+  const conflicts = conflictsIn(summaries);
+  const [offered, setOffered] = useState<RemoteTarget>();
+
+  const header = (
+    <View className="gap-4">
+      <SyncSummary />
+      {conflicts.length > 0 && <SectionHeading title={t('conflicts.title')} />}
+      {conflicts.map((conflict) => (
+        <ConflictCard key={conflict.copy.id} service={service} {...conflict} />
+      ))}
+      <ServerSection service={service} onConnected={() => setOffered('cloudFiles')} />
+      <FolderSection canPick={service.canPickFolder} onConnected={() => setOffered('platformCloud')} />
+      {projects.length > 0 && <SectionHeading title={t('projects.title')} />}
+    </View>
+  );
+
+  return (
+    <>
+      <FlashList
+        data={projects}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ProjectTargetRow project={item} />}
+        ListHeaderComponent={header}
+        renderScrollComponent={KeyboardAwareScrollView}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: 24, paddingBottom: bottom + 32 }}
+      />
+      {offered && <SyncOffer target={offered} onClose={() => setOffered(undefined)} />}
+    </>
+  );
+}

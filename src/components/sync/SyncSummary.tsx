@@ -1,0 +1,36 @@
+import SyncGlyph from 'lucide-static/icons/refresh-cw.svg';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScreenTitle } from '@/components/ui/layout/ScreenTitle';
+import { Button } from '@/components/ui/primitives/Button';
+import { connectedTargets } from '@/core/sync/badge';
+import { useSyncAction } from '@/hooks/useSyncAction';
+import { useSyncState } from '@/hooks/useSyncState';
+import { dateAndTime } from '@/i18n/dates';
+
+export function SyncSummary(): ReactElement {
+  const { t, i18n } = useTranslation('sync');
+  const act = useSyncAction();
+  const { connections, status } = useSyncState((sync) => sync);
+  const targets = connectedTargets({ connections });
+  if (targets.length === 0) return <ScreenTitle caption={t('caption')} title={t('title')} detail={t('optional')} />;
+
+  const { lastSyncedAt } = connections;
+  const isSyncing = targets.some((target) => status[target].isSyncing);
+  return (
+    <>
+      <ScreenTitle
+        caption={t('caption')}
+        title={t('title')}
+        detail={lastSyncedAt ? t('lastSync', { time: dateAndTime(lastSyncedAt, i18n) }) : t('neverSynced')}
+      />
+      <Button
+        glyph={SyncGlyph}
+        label={isSyncing ? t('syncing') : t('syncNow')}
+        aria-busy={isSyncing}
+        onPress={() => void act((service) => service.syncNow())}
+      />
+    </>
+  );
+}

@@ -1,0 +1,124 @@
+import isEqual from 'lodash/isEqual';
+import { AppState } from 'react-native';
+
+import type { CloudFiles } from '@/core/sync/cloudFiles';
+import type { LocalSide } from '@/core/sync/context';
+import { folderFiles } from '@/core/sync/drivers/folder';
+import type { FolderConnection, RemoteTarget, ServerConnection, SyncTarget } from '@/core/sync/records';
+import { compareConflict, settleConflict, type Comparison, type Settlement } from '@/core/sync/settle';
+import { addConnection } from '@/core/sync/targets';
+import { redirectUri } from '@/platform/authorize';
+import { onReconnect } from '@/platform/network';
+import { canPickFolder, openFolder, pickFolder } from '@/platform/syncFolder';
+
+import { startRunner, type Runner } from './runner';
+import { secretFor, serverFiles, tidyConnection } from './server';
+
+/** All of sync that the first screen can do without. Each call rejects with a `SyncFailure` or a storage error. */
+export interface SyncService {
+  readonly canPickFolder: boolean;
+  readonly redirectUri: string;
+  /** Connects, or signs in again. Nothing is kept unless the server proves fit. */
+  connectServer(connection: ServerConnection, password: string): Promise<void>;
+  connectFolder(): Promise<void>;
+  renewFolder(): Promise<void>;
+  /** Deletes nothing, here or there, but the secret. */
+  disconnect(target: RemoteTarget): Promise<void>;
+  setTarget(projectIds: readonly string[], target: SyncTarget): Promise<void>;
+  syncNow(): Promise<void>;
+  compare(copyId: string): Promise<Comparison>;
+  settle(copyId: string, settlement: Settlement): Promise<void>;
+  stop(): void;
+}
+
+/** Starts syncing with whatever is connected. */
+export async function startSyncService(side: LocalSide): Promise<SyncService> {
+  const { library, ledger } = side;
+  const running = new Map<RemoteTarget, { runner: Runner; files: CloudFiles }>();
+  const runners = (): Runner[] => [...running.values()].map(({ runner }) => runner);
+  const syncNow = async (): Promise<void> => void (await Promise.all(runners().map((runner) => runner.syncNow())));
+
+  function stopRunning(target: RemoteTarget): void {
+    running.get(target)?.runner.stop();
+    running.delete(target);
+  }
+
+  function run(target: RemoteTarget, address: string, files: CloudFiles): void {
+    stopRunning(target);
+    running.set(target, { files, runner: startRunner({ ...side, target, address, files }) });
+  }
+
+  const runFolder = (folder: FolderConnection): void =>
+    run('platformCloud', folder.address, folderFiles(openFolder(folder, moveFolder)));
+
+  /** Renewing access shows the picker, where the writer may choose another folder. */
+  async function moveFolder(folder: FolderConnection): Promise<void> {
+    if (folder.address === ledger.store.getState().connections.platformCloud?.address) return;
+    await ledger.changeConnections({ platformCloud: folder });
+    runFolder(folder);
+  }
+
+  async function disconnect(target: RemoteTarget): Promise<void> {
+    const { cloudFiles } = ledger.store.getState().connections;
+    stopRunning(target);
+    await ledger.changeConnections({ [target]: null });
+    if (target === 'cloudFiles' && cloudFiles) await (await secretFor(cloudFiles)).erase();
+  }
+
+  const { cloudFiles, platformCloud } = ledger.store.getState().connections;
+  if (cloudFiles) run('cloudFiles', cloudFiles.address, serverFiles(cloudFiles, await secretFor(cloudFiles)));
+  if (platformCloud) runFolder(platformCloud);
+
+  const stopWatchingNetwork = onReconnect(() => runners().forEach((runner) => runner.syncSoon()));
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state === 'background') runners().forEach((runner) => runner.hurry());
+    if (state === 'active') runners().forEach((runner) => runner.resume());
+  });
+
+  return {
+    canPickFolder,
+    redirectUri: redirectUri(),
+    disconnect,
+    syncNow,
+    async connectServer(typed, password) {
+      const connection = tidyConnection(typed);
+      const secret = await secretFor(connection);
+      const files = serverFiles(connection, secret);
+      const earlier = ledger.store.getState().connections.cloudFiles;
+      try {
+        if (connection.account.method === 'password') await secret.write(password);
+        await files.signIn();
+        await addConnection(library, ledger, { cloudFiles: connection });
+      } catch (error) {
+        await secret.erase();
+        throw error;
+      }
+      run('cloudFiles', connection.address, files);
+      if (earlier && !isEqual(earlier, connection)) await (await secretFor(earlier)).erase();
+    },
+    async connectFolder() {
+      const folder = await pickFolder();
+      await addConnection(library, ledger, { platformCloud: folder });
+      runFolder(folder);
+    },
+    async renewFolder() {
+      const before = running.get('platformCloud');
+      await before?.files.signIn().catch((error: unknown) => {
+        // If the writer chose another folder, the old one's lapse no longer matters.
+        if (running.get('platformCloud') === before) throw error;
+      });
+      await syncNow();
+    },
+    async setTarget(projectIds, target) {
+      for (const id of projectIds) await ledger.changeRecord(id, { target });
+      if (target !== 'none') void running.get(target)?.runner.syncNow();
+    },
+    compare: (copyId) => compareConflict(side, copyId),
+    settle: (copyId, settlement) => settleConflict(side, copyId, settlement),
+    stop() {
+      stopWatchingNetwork();
+      appState.remove();
+      for (const target of [...running.keys()]) stopRunning(target);
+    },
+  };
+}
