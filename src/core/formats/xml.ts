@@ -17,7 +17,7 @@ const SLICE_LENGTH = 1 << 16;
 
 /** saxes knows only the five standard entities and never reads a DTD, so nothing is fetched or expanded. */
 function treeBuilder(): { write(text: string): void; finish(): XmlElement } {
-  const parser = new SaxesParser({ position: false });
+  const parser = new SaxesParser({ position: false, xmlns: false });
   const top: XmlNode[] = [];
   const open = [top];
   const addText = (text: string): void => void (open.length > 1 && open[open.length - 1].push(text));

@@ -11,7 +11,7 @@ import { RtfComposer } from './RtfComposer';
 const LANGUAGE_CODES: Readonly<Record<Language, number>> = { en: 1033, fr: 1036, es: 3082 };
 const PARAGRAPHS_PER_PAUSE = 200;
 
-export function paperWords(frame: Frame): string {
+function paperWords(frame: Frame): string {
   const { width, height, left, right, top, bottom } = pageTwips(frame);
   return `\\paperw${width}\\paperh${height}\\margl${left}\\margr${right}\\margt${top}\\margb${bottom}`;
 }

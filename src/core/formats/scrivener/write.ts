@@ -1,0 +1,34 @@
+import { safeFileStem } from '../fileName';
+import type { PreparedExport, WriteContext } from '../format';
+import { during } from '../progress';
+import { createTypesetter } from '../richText/blocks';
+import { writeZip } from '../zip';
+import { outlineOf } from './outline';
+import { binderXml } from './writeBinder';
+import { itemFiles } from './writeItem';
+
+const SCRIVENER_3 = '23';
+const COMPOSING = 0.4;
+
+/** A Scrivener 3 project, zipped. Scrivener builds its indexes and settings itself when it first opens one. */
+export async function writeScrivener(prepared: PreparedExport, { env, pause }: WriteContext): Promise<Uint8Array> {
+  const { project } = prepared;
+  const name = safeFileStem(project.title);
+  const outline = outlineOf(project);
+  const uuids = new Map([...outline.draft, ...outline.research].map((item) => [item, env.newId().toUpperCase()]));
+  const story = createTypesetter(prepared, project.kind === 'screenplay' ? 'screenplay' : 'manuscript', false);
+  const notes = createTypesetter(prepared, 'note', false);
+  const files: [path: string, content: string][] = [
+    [`${name}.scrivx`, binderXml(project, outline, uuids, env)],
+    ['Files/version.txt', SCRIVENER_3],
+  ];
+  let done = 0;
+  for (const [item, uuid] of uuids) {
+    await pause((COMPOSING * done++) / uuids.size);
+    for (const [file, content] of itemFiles(item, item.kind === 'note' ? notes : story, env)) {
+      files.push([`Files/Data/${uuid}/${file}`, content]);
+    }
+  }
+  const inFolder = files.map(([path, content]) => [`${name}.scriv/${path}`, content] as const);
+  return writeZip(inFolder, { env, pause: during(pause, COMPOSING, 1) });
+}
