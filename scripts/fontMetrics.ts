@@ -27,9 +27,6 @@ function measure(face: FontFace): object {
     value === usual ? '' : sign + value.toString(36);
   const [narrow, wide] = [advanceOf('i'.charCodeAt(0)), advanceOf('M'.charCodeAt(0))];
   return {
-    ascent: font.ascent,
-    descent: -font.descent,
-    lineGap: font.lineGap,
     pitch: narrow === wide ? wide : 0,
     stretches: stretches
       .map(({ advance, count, skipped }) => advance.toString(36) + part('*', count, 1) + part('+', skipped, 0))

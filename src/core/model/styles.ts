@@ -29,6 +29,12 @@ export interface ParagraphStyle {
 export const PAPERS = ['letter', 'a4'] as const;
 export type Paper = (typeof PAPERS)[number];
 
+/** In points. */
+export const PAPER_SIZES: Readonly<Record<Paper, { readonly width: number; readonly height: number }>> = {
+  letter: { width: 612, height: 792 },
+  a4: { width: 595.28, height: 841.89 },
+};
+
 export interface PageSetup {
   readonly paper: Paper;
   readonly topIn: number;
@@ -63,6 +69,9 @@ export function findStyle(sheet: StyleSheet, key: string): ParagraphStyle {
 /** A paragraph's style with its own overrides applied. */
 export function effectiveStyle(sheet: StyleSheet, paragraph: Paragraph): ParagraphStyle {
   const style = findStyle(sheet, paragraph.style);
+  const indent = paragraph.leftIndentIn ?? paragraph.rightIndentIn ?? paragraph.firstLineIndentIn;
+  const other = paragraph.alignment ?? paragraph.spaceBeforeLines ?? paragraph.pageBreakBefore ?? paragraph.keepCase;
+  if (indent === undefined && other === undefined) return style;
   return {
     ...style,
     alignment: paragraph.alignment ?? style.alignment,

@@ -28,6 +28,10 @@ export function faceOf(font: FontKey, bold: boolean, italic: boolean): FontFace 
   return italic ? `${font}/italic` : `${font}/regular`;
 }
 
+export function fontOf(face: FontFace): FontKey {
+  return face.slice(0, face.indexOf('/')) as FontKey;
+}
+
 /** The module path of a face's file. */
 export function fontFile(face: FontFace): string {
   const [font, cut] = face.split('/') as [FontKey, Cut];

@@ -1,23 +1,29 @@
 import type { Document } from '../model/document';
+import type { FontKey } from '../model/paragraph';
 import type { ImageAsset } from '../model/project';
-import type { PageSetup, Paper, ParagraphStyle } from '../model/styles';
-import { faceOf } from './faces';
-import { metricsOf } from './metrics';
-import { POINTS_PER_INCH } from './page';
+import { PAPER_SIZES, type PageSetup, type ParagraphStyle } from '../model/styles';
 
-export const PAPER_SIZES: Readonly<Record<Paper, { readonly width: number; readonly height: number }>> = {
-  letter: { width: 612, height: 792 },
-  a4: { width: 595.28, height: 841.89 },
-};
-
+export const POINTS_PER_INCH = 72;
 /** A script is set six lines to the inch. */
 export const SCRIPT_LINE = 12;
+/** Final Draft's advance for a fixed-pitch character, in ems: a little tighter than any Courier's own. */
+export const SCRIPT_PITCH = 7 / 12;
 /** From the sheet's edge to a header or a footer. */
 export const RUNNING_TEXT_INSET = 36;
 /** Absorbs floating-point error when lengths are compared. */
 export const SLACK = 0.01;
 
-const POINTS_PER_PIXEL = 0.75;
+export const POINTS_PER_PIXEL = 0.75;
+
+/** In ems, from each font's `hhea` table. */
+export const FONT_HEIGHTS: Readonly<Record<FontKey, { ascent: number; descent: number; line: number }>> = {
+  // Its line is Courier New's, which stands in for it in a word processor.
+  'courier-prime': { ascent: 1600 / 2048, descent: 700 / 2048, line: 2320 / 2048 },
+  tinos: { ascent: 1825 / 2048, descent: 443 / 2048, line: 2355 / 2048 },
+  arimo: { ascent: 1854 / 2048, descent: 434 / 2048, line: 2355 / 2048 },
+  cousine: { ascent: 1705 / 2048, descent: 615 / 2048, line: 2320 / 2048 },
+};
+
 /** Leaves room on a chapter's first page for its heading and an image. */
 const TALLEST_IMAGE = 0.6;
 const SMALLEST_BODY = 144;
@@ -49,9 +55,14 @@ export function frameOf(setup: PageSetup, kind: Document['kind']): Frame {
   return { sheetWidth, sheetHeight, left, top, width: Math.min(width, sheetWidth - left), height };
 }
 
+/** The room for a script's characters on a line so wide: Final Draft never fills a line to its very edge. */
+export function scriptLineRoom(widthPt: number): number {
+  return widthPt - 2 * SLACK;
+}
+
 /** One single-spaced line of prose, as a word processor has it. `spaceBeforeLines` counts these. */
 export function proseLinePt({ font, sizePt }: Pick<ParagraphStyle, 'font' | 'sizePt'>): number {
-  return metricsOf(faceOf(font, false, false)).lineHeight * sizePt;
+  return FONT_HEIGHTS[font].line * sizePt;
 }
 
 /** The room above and below a manuscript's chapter heading that opens a page, a third of the way down. */

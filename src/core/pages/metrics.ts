@@ -3,9 +3,6 @@ import packed from './metrics.json';
 
 /** Lengths are in ems. */
 export interface FaceMetrics {
-  readonly ascent: number;
-  readonly descent: number;
-  readonly lineHeight: number;
   /** The advance that a fixed-pitch face gives its characters, else 0. */
   readonly pitch: number;
   /** By UTF-16 code. A character that the face lacks has none. */
@@ -17,20 +14,14 @@ const unpacked = new Map<FontFace, FaceMetrics>();
 
 /** Reads what scripts/fontMetrics.ts wrote: `advance[*count][+codes skipped first]`, in base 36. */
 function unpack(face: FontFace): FaceMetrics {
-  const { ascent, descent, lineGap, pitch, stretches } = packed[face];
+  const { pitch, stretches } = packed[face];
   const advances: (number | undefined)[] = [];
   for (const [, advance, count = '1', skipped = '0'] of stretches.matchAll(/(\w+)(?:\*(\w+))?(?:\+(\w+))?/g)) {
     const from = advances.length + parseInt(skipped, 36);
     advances.length = from + parseInt(count, 36);
     advances.fill(parseInt(advance, 36) / UNITS_PER_EM, from);
   }
-  return {
-    ascent: ascent / UNITS_PER_EM,
-    descent: descent / UNITS_PER_EM,
-    lineHeight: (ascent + descent + lineGap) / UNITS_PER_EM,
-    pitch: pitch / UNITS_PER_EM,
-    advances,
-  };
+  return { pitch: pitch / UNITS_PER_EM, advances };
 }
 
 export function metricsOf(face: FontFace): FaceMetrics {

@@ -1,7 +1,5 @@
 import type { FontFace, LoadFont } from './faces';
 
-export const POINTS_PER_INCH = 72;
-
 /** Text on one line in one face. `y` is its baseline. */
 export interface TextItem {
   readonly kind: 'text';
@@ -78,8 +76,15 @@ export function uncoveredCharacters(pages: readonly Page[]): string[] {
   for (const { items } of pages) {
     for (const item of items) {
       if (item.kind !== 'text' || !item.needsSystemFont) continue;
-      for (const character of item.text.replace(/[\s\u200c\u200d\ufe0e\ufe0f]/g, '')) characters.add(character);
+      for (const character of item.text.replace(/[ -@\u200c\u200d\ufe0e\ufe0f]/g, '')) characters.add(character);
     }
   }
   return [...characters];
+}
+
+/** The faces that these pages use, each once. */
+export function facesOn(pages: readonly Page[]): FontFace[] {
+  const faces = new Set<FontFace>();
+  for (const { items } of pages) for (const item of items) if (item.kind === 'text') faces.add(item.face);
+  return [...faces];
 }

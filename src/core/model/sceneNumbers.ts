@@ -1,0 +1,30 @@
+import { isPrinted } from './elements';
+import type { Paragraph } from './paragraph';
+
+/** A, B, ... Z, AA, AB. */
+function lettersFor(count: number): string {
+  return count === 0 ? '' : lettersFor(Math.floor((count - 1) / 26)) + String.fromCharCode(65 + ((count - 1) % 26));
+}
+
+/**
+ * The number of each scene heading, in order. A heading keeps its own; the others count on from the scene before,
+ * with a letter (12A) where the next number is taken.
+ */
+export function sceneNumbers(paragraphs: readonly Paragraph[]): string[] {
+  const headings = paragraphs.filter((paragraph) => paragraph.style === 'scene-heading' && isPrinted(paragraph));
+  const taken = new Set(headings.map((heading) => heading.sceneNumber));
+  let count = 0;
+  let inserted = 0;
+  return headings.map(({ sceneNumber }) => {
+    const own = sceneNumber ? parseInt(sceneNumber, 10) : count + 1;
+    if (Number.isSafeInteger(own) && own !== count && (sceneNumber || !taken.has(String(own)))) {
+      count = own;
+      inserted = 0;
+      return sceneNumber || String(own);
+    }
+    if (sceneNumber) return sceneNumber;
+    do inserted++;
+    while (taken.has(count + lettersFor(inserted)));
+    return count + lettersFor(inserted);
+  });
+}

@@ -1,0 +1,44 @@
+import { isPrinted } from '../model/elements';
+import { memoizeByIdentity } from '../model/memoize';
+import { plainText, type Paragraph } from '../model/paragraph';
+import { printedRuns } from '../model/printed';
+import { findStyle, type StyleSheet } from '../model/styles';
+import { scriptRole } from './roles';
+
+const cueOf = memoizeByIdentity((paragraph: Paragraph) => {
+  const text = plainText({ runs: printedRuns(paragraph, true) }).replace(/’/g, "'");
+  return { text, name: text.split('(')[0].trim(), isVoiceOver: /\(\s*V\.?\s*O\.?\s*\)/.test(text) };
+});
+
+/** Whether the writer has already marked this cue as continued. */
+export function saysContinued(cue: Paragraph, { continuations }: StyleSheet): boolean {
+  const { text } = cueOf(cue);
+  const mark = continuations.continued.trim().toUpperCase().replace(/’/g, "'");
+  return text.includes(mark) || /\(.*\bCONT(?:'?D|INUED|INUING)?\b/.test(text);
+}
+
+/**
+ * Whether the cue at `index` gains (CONT'D): its character spoke last in this scene, before some action.
+ * `paragraphAt` gives the script's paragraphs, and nothing before the first.
+ */
+export function gainsContinued(
+  sheet: StyleSheet,
+  paragraphAt: (index: number) => Paragraph | undefined,
+  index: number,
+): boolean {
+  const cue = paragraphAt(index)!;
+  const { name, isVoiceOver } = cueOf(cue);
+  if (!sheet.continuations.afterAction || name === '' || isVoiceOver) return false;
+  // The left column of dual dialogue does not come between the right one and what went before.
+  let isBesideNext = cue.dual === true;
+  for (let before = index - 1, paragraph; (paragraph = paragraphAt(before)); before--) {
+    if (!isPrinted(paragraph)) continue;
+    if (paragraph.style === 'scene-heading') return false;
+    if (scriptRole(findStyle(sheet, paragraph.style)) !== 'cue') continue;
+    const previous = cueOf(paragraph);
+    if (previous.name === name) return !previous.isVoiceOver && !saysContinued(cue, sheet);
+    if (!isBesideNext && !paragraph.dual) return false;
+    isBesideNext = false;
+  }
+  return false;
+}

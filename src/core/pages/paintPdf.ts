@@ -1,0 +1,86 @@
+import PDFDocument from 'pdfkit';
+import { toBytes } from 'pdfkit/output';
+
+import type { FontFace } from './faces';
+import { isPauseDue } from './pace';
+import { facesOn, uncoveredCharacters, type Page, type PaintOptions } from './page';
+import { embedFont, type PdfFont } from './pdfFont';
+import { UncoveredText } from './uncoveredText';
+
+const BLACK = '#000000';
+const encoder = new TextEncoder();
+
+const number = (value: number): number => Math.round(value * 1000) / 1000;
+
+function fillColor(color: string): string {
+  return `${[1, 3, 5].map((at) => number(parseInt(color.slice(at, at + 2), 16) / 255)).join(' ')} rg\n`;
+}
+
+/** pdfkit has turned the page so that y runs down, and so each text matrix turns its glyphs back. */
+function paintPage(
+  pdf: PDFKit.PDFDocument,
+  page: Page,
+  fonts: ReadonlyMap<FontFace, PdfFont>,
+  drawImage: (id: string, x: number, y: number, size: { width: number; height: number }) => void,
+): void {
+  let content = '';
+  let color = BLACK;
+  let face: FontFace | undefined;
+  let sizePt = 0;
+  let tracking = 0;
+  const flush = (): void => {
+    pdf.addContent(encoder.encode(content) as unknown as string);
+    content = '';
+  };
+  for (const item of page.items) {
+    if (item.kind === 'image') {
+      flush();
+      drawImage(item.imageId, item.x, item.y, { width: item.width, height: item.height });
+      continue;
+    }
+    if ((item.color ?? BLACK) !== color) content += fillColor((color = item.color ?? BLACK));
+    if (item.kind === 'box') {
+      content += `${number(item.x)} ${number(item.y)} ${number(item.width)} ${number(item.height)} re f\n`;
+      continue;
+    }
+    const font = fonts.get(item.face)!;
+    content += 'BT ';
+    if (item.face !== face || item.sizePt !== sizePt) content += `/${font.useOnPage()} ${number(item.sizePt)} Tf `;
+    if (item.tracking !== tracking) content += `${item.tracking.toFixed(4)} Tc `;
+    ({ face, sizePt, tracking } = item);
+    content += `1 0 0 -1 ${number(item.x)} ${number(item.y)} Tm <${font.encode(item.text)}> Tj ET\n`;
+  }
+  flush();
+}
+
+/** Draws the pages with their fonts embedded. It throws `UncoveredText` rather than print a character blank. */
+export async function paintPdf(pages: readonly Page[], options: PaintOptions): Promise<Uint8Array> {
+  const uncovered = uncoveredCharacters(pages);
+  if (uncovered.length > 0) throw new UncoveredText(uncovered);
+  const author = options.author.trim();
+  const pdf = new PDFDocument({
+    autoFirstPage: false,
+    // An empty name keeps pdfkit from loading Helvetica.
+    font: '',
+    pdfVersion: '1.4',
+    lang: options.language,
+    displayTitle: true,
+    info: { Title: options.title, Creator: 'Foolscap', ...(author && { Author: author }) },
+  });
+  const faces = facesOn(pages);
+  const files = await Promise.all(faces.map((face) => options.loadFont(face)));
+  const fonts = new Map(faces.map((face, index) => [face, embedFont(pdf, face, files[index])]));
+  const bytes = toBytes(pdf);
+  const drawImage: Parameters<typeof paintPage>[3] = (id, x, y, size) => {
+    const image = options.images.get(id);
+    if (image) pdf.image(image as PDFKit.Mixins.ImageSrc, x, y, size);
+  };
+  for (const [index, page] of pages.entries()) {
+    if (isPauseDue(index)) await options.pause(index / pages.length);
+    pdf.addPage({ size: [page.width, page.height], margin: 0 });
+    paintPage(pdf, page, fonts, drawImage);
+    for (const title of page.bookmarks) pdf.outline.addItem(title);
+  }
+  pdf.end();
+  return bytes;
+}

@@ -1,0 +1,62 @@
+import type { RunningText } from '../model/document';
+import { ALIGNMENTS } from '../model/paragraph';
+import { fillSlot } from '../model/printed';
+import type { Project } from '../model/project';
+import { RUNNING_TEXT_INSET } from './geometry';
+import { moveItems, type PageItem } from './page';
+import { markRoom } from './speechMarks';
+import type { Typesetter } from './typesetter';
+import { heightOf } from './wrap';
+import { wrapText, type TextLine } from './wrapText';
+
+/** A script's page number ends this far inside the right margin. */
+const SCRIPT_INSET = 18;
+const SLOT_GAP = 12;
+const SMALLEST_SIZE = 3;
+
+/** Each slot's lines. Slots that would collide share the width equally and wrap. */
+function setSlots(texts: readonly string[], { sheet, frame, isScript }: Typesetter, sizePt: number): TextLine[][] {
+  const whole = frame.width - (isScript ? SCRIPT_INSET : 0);
+  const { font } = sheet.styles[0];
+  const set = (width: number): TextLine[][] =>
+    texts.map((text, slot) => {
+      const lines = text ? wrapText(text, { font, sizePt, isScript, width, alignment: ALIGNMENTS[slot] }) : [];
+      return lines.map((line) => ({
+        ...line,
+        items: moveItems(line.items, frame.left + ((whole - width) * slot) / 2, 0),
+      }));
+    });
+  const free = set(whole);
+  const [left, center, right] = free.map((lines) => Math.max(0, ...lines.map((line) => line.width + SLOT_GAP)));
+  const needed = center ? center + 2 * Math.max(left, right) : left + right;
+  const isAlone = texts.filter(Boolean).length === 1;
+  return isAlone || needed <= whole ? free : set(whole / (center ? 3 : 2) - SLOT_GAP);
+}
+
+/** A page's header or footer. It never takes a line from the text: one too long for its margin is set smaller. */
+export function runningItems(
+  project: Project,
+  typesetter: Typesetter,
+  edge: 'header' | 'footer',
+  slots: RunningText,
+  page: number,
+): PageItem[] {
+  const { frame, sheet, isScript } = typesetter;
+  const texts = ALIGNMENTS.map((slot) => {
+    const pieces = slots[slot] ? fillSlot(slots[slot], project) : [];
+    // A script's first page has no number.
+    return isScript && page === 1 && pieces.length > 1 ? '' : pieces.join(String(page)).trim();
+  });
+  if (!texts.some(Boolean)) return [];
+  const margin = edge === 'header' ? frame.top : frame.sheetHeight - frame.top - frame.height;
+  const room = margin - (isScript ? markRoom(margin) : 0);
+  let { sizePt } = sheet.styles[0];
+  let stacks = setSlots(texts, typesetter, sizePt);
+  const tallest = (): number => Math.max(...stacks.map(heightOf));
+  while (tallest() > room * 0.75 && sizePt > SMALLEST_SIZE) stacks = setSlots(texts, typesetter, (sizePt *= 0.85));
+  const inset = Math.max(0, Math.min(RUNNING_TEXT_INSET, room - tallest(), room * 0.75));
+  return stacks.flatMap((lines) => {
+    let y = edge === 'header' ? inset : frame.sheetHeight - inset - heightOf(lines);
+    return lines.flatMap(({ items, height }) => moveItems(items, 0, (y += height) - height));
+  });
+}

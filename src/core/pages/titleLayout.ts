@@ -1,0 +1,49 @@
+import type { Alignment } from '../model/paragraph';
+import type { TitleBlock } from '../model/titleBlock';
+
+/** A field of a title page, single spaced. */
+export interface TitleField {
+  readonly text: string;
+  readonly alignment: Alignment;
+  readonly underline?: true;
+  /** Blank lines between it and the field above. */
+  readonly gap: number;
+}
+
+/** A title page's fields by where they stand. Blank ones are left out. */
+export interface TitleLayout {
+  readonly topLeft: readonly TitleField[];
+  readonly topRight: readonly TitleField[];
+  readonly middle: readonly TitleField[];
+  readonly bottomLeft: readonly TitleField[];
+  readonly bottomRight: readonly TitleField[];
+}
+
+/** The line that a script's title is on. A manuscript's is halfway down the sheet. */
+export const SCRIPT_TITLE_LINE = 18;
+
+const fields = (alignment: Alignment, ...all: [text: string, gap: number][]): TitleField[] =>
+  all.filter(([text]) => text !== '').map(([text, gap]) => ({ text, gap, alignment }));
+
+export function titleLayout(block: TitleBlock, isScript: boolean): TitleLayout {
+  const { title, credit, author, byline, source, contact, draftDate, copyright, notes, wordCount } = block;
+  if (!isScript) {
+    return {
+      topLeft: fields('left', [contact, 0]),
+      topRight: fields('right', [wordCount, 0], [draftDate, 0]),
+      middle: fields('center', [title, 0], [byline, 1], [source, 1]),
+      bottomLeft: fields('left', [notes, 0], [copyright, 1]),
+      bottomRight: [],
+    };
+  }
+  return {
+    topLeft: [],
+    topRight: [],
+    middle: [
+      { text: title.toUpperCase(), alignment: 'center', underline: true, gap: 0 },
+      ...fields('center', [credit, 3], [author, 2], [source, 4]),
+    ],
+    bottomLeft: fields('left', [notes, 0], [contact, 1], [copyright, 1]),
+    bottomRight: fields('right', [draftDate, 0]),
+  };
+}

@@ -1,0 +1,117 @@
+import type { Document } from '../model/document';
+import { memoizeByIdentity } from '../model/memoize';
+import type { Alignment, Paragraph, Run } from '../model/paragraph';
+import { printedRuns } from '../model/printed';
+import type { ImageAsset } from '../model/project';
+import { effectiveStyle, type ParagraphStyle, type StyleSheet } from '../model/styles';
+import { chapterOpening, frameOf, imageSize, POINTS_PER_INCH, proseLinePt, SCRIPT_LINE, type Frame } from './geometry';
+import { scriptRole, type Role } from './roles';
+import { shape, type Shaped, type TextFormat } from './shape';
+import { wrap, type Line, type Measure } from './wrap';
+
+/** A style in points, on one page size. */
+export interface Setting extends Measure, TextFormat {
+  readonly role: Role;
+  /** From the sheet's left edge. */
+  readonly left: number;
+  readonly alignment: Alignment;
+  readonly spaceBefore: number;
+  readonly spaceAfter: number;
+  /** The room above it when it opens a page. */
+  readonly drop: number;
+  readonly keepWithNext: boolean;
+  readonly opensPage: boolean;
+}
+
+/** A paragraph, wrapped. */
+export interface Block {
+  readonly paragraph: Paragraph;
+  readonly setting: Setting;
+  readonly shaped: Shaped;
+  /** No more than a page and a little. */
+  readonly lines: readonly Line[];
+  /** An image is one line with no text. */
+  readonly image?: { readonly imageId: string; readonly width: number; readonly height: number };
+}
+
+export interface TypesetterOptions {
+  readonly sheet: StyleSheet;
+  readonly kind: Document['kind'];
+  /** Whether chapters open a third of the way down. */
+  readonly isManuscript: boolean;
+  readonly images: readonly ImageAsset[];
+}
+
+/** Wraps paragraphs by one style sheet, each once. */
+export interface Typesetter extends TypesetterOptions {
+  readonly frame: Frame;
+  readonly isScript: boolean;
+  /** The pitch of the plain style's lines. */
+  readonly plainLine: number;
+  blockOf(paragraph: Paragraph): Block;
+  /** A cue with the mark for a continued speech. */
+  continuedBlockOf(cue: Paragraph): Block;
+}
+
+/** However a style is indented, its lines stay this wide and this far inside the sheet. */
+const NARROWEST_LINE = 36;
+const SHEET_EDGE = 18;
+const KEPT_ROLES: ReadonlySet<Role> = new Set(['cue', 'parenthetical']);
+
+const clamp = (value: number, least: number, most: number): number => Math.max(least, Math.min(most, value));
+
+function settingOf(style: ParagraphStyle, frame: Frame, { kind, isManuscript }: TypesetterOptions): Setting {
+  const isScript = kind === 'screenplay';
+  const role = isScript ? scriptRole(style) : 'text';
+  const leftmost = Math.min(frame.left, SHEET_EDGE);
+  const rightmost = Math.max(frame.left + frame.width, frame.sheetWidth - SHEET_EDGE);
+  const wantedRight = frame.left + frame.width - style.rightIndentIn * POINTS_PER_INCH;
+  const right = clamp(wantedRight, frame.left + NARROWEST_LINE, rightmost);
+  const left = clamp(frame.left + style.leftIndentIn * POINTS_PER_INCH, leftmost, right - NARROWEST_LINE);
+  const opensChapter = isManuscript && style.key === 'chapter-heading' && style.pageBreakBefore;
+  const opening = opensChapter ? chapterOpening(frame, style) : undefined;
+  const { font, sizePt, bold, italic, underline, alignment, lineSpacing } = style;
+  return {
+    ...{ font, sizePt, bold, italic, underline, alignment, lineSpacing, isScript, role, left },
+    width: right - left,
+    firstIndent: clamp(style.firstLineIndentIn * POINTS_PER_INCH, leftmost - left, right - left - NARROWEST_LINE),
+    spaceBefore: style.spaceBeforeLines * (isScript ? SCRIPT_LINE : proseLinePt(style)),
+    spaceAfter: opening?.belowPt ?? 0,
+    drop: opening?.abovePt ?? 0,
+    keepWithNext: style.keepWithNext || KEPT_ROLES.has(role) || (role === 'heading' && style.paginateAs !== undefined),
+    opensPage: style.pageBreakBefore,
+  };
+}
+
+function withMark(runs: readonly Run[], mark: string): Run[] {
+  const last = runs[runs.length - 1] ?? { text: '' };
+  return [...runs.slice(0, -1), { ...last, text: `${last.text.trimEnd()} ${mark}` }];
+}
+
+export function createTypesetter(options: TypesetterOptions): Typesetter {
+  const { sheet, kind, images } = options;
+  const frame = frameOf(sheet.page, kind);
+  const settingFor = memoizeByIdentity((style: ParagraphStyle) => settingOf(style, frame, options));
+
+  function set(paragraph: Paragraph, mark?: string): Block {
+    const style = effectiveStyle(sheet, paragraph);
+    const setting = settingFor(style);
+    const runs = printedRuns(paragraph, style.allCaps);
+    const shaped = shape(mark ? withMark(runs, mark) : runs, setting);
+    const asset = paragraph.imageId && images.find(({ id }) => id === paragraph.imageId);
+    if (!asset) return { paragraph, setting, shaped, lines: wrap(shaped, setting, 0, frame.height) };
+    const image = { imageId: asset.id, ...imageSize(asset, { width: setting.width, height: frame.height }) };
+    const leading = Math.min(proseLinePt(style) * Math.max(0, style.lineSpacing - 1), frame.height / 10);
+    const line = { start: 0, end: 0, next: 1, baseline: image.height, height: image.height + leading };
+    return { paragraph, setting, shaped, lines: [line], image };
+  }
+
+  return {
+    ...options,
+    frame,
+    isScript: kind === 'screenplay',
+    plainLine: kind === 'screenplay' ? SCRIPT_LINE : proseLinePt(sheet.styles[0]) * sheet.styles[0].lineSpacing,
+    blockOf: memoizeByIdentity((paragraph: Paragraph) => set(paragraph)),
+    continuedBlockOf: memoizeByIdentity((cue: Paragraph) => set(cue, sheet.continuations.continued)),
+  };
+}
