@@ -8,8 +8,6 @@ export const cardsStrings = {
   startWriting: 'Start writing',
   deleted: 'Card deleted',
   deletedCards: 'Deleted cards',
-  openBoard: 'Open the corkboard',
-  showAll: 'Show all cards',
   noCardHere: 'No card for this part of the text',
   current: 'Writing now',
   notWritten: 'Not written yet',
@@ -32,6 +30,7 @@ export const cardsStrings = {
   },
   strip: 'The story’s length by colour: {{shares}}',
   empty: {
+    panelHint: 'No cards yet. Add one to keep the plan beside the text.',
     title: 'No cards yet',
     hint: 'Put each beat of the story on a card, then drag the cards into order.',
   },
@@ -76,6 +75,8 @@ export const cardsStrings = {
     hint: 'Say what each colour stands for in this project: a plot line, a point of view, a draft.',
   },
   pdf: {
+    scope_one: 'The one card that the board shows, in colour.',
+    scope_other: 'The {{count, number}} cards that the board shows, in colour.',
     title: 'Cards as a PDF',
     layout: 'Layout',
     cutOut: 'To cut out',

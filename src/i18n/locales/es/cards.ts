@@ -11,8 +11,6 @@ export const cardsStrings: Translation<typeof english> = {
   startWriting: 'Empezar a escribir',
   deleted: 'Ficha eliminada',
   deletedCards: 'Fichas eliminadas',
-  openBoard: 'Abrir el tablero',
-  showAll: 'Mostrar todas las fichas',
   noCardHere: 'Este pasaje no tiene ficha',
   current: 'En curso',
   notWritten: 'Aún sin escribir',
@@ -35,6 +33,7 @@ export const cardsStrings: Translation<typeof english> = {
   },
   strip: 'La extensión de la historia por color: {{shares}}',
   empty: {
+    panelHint: 'Aún no hay fichas. Añade una para tener el plan junto al texto.',
     title: 'Aún no hay fichas',
     hint: 'Anota cada momento de la historia en una ficha y arrástralas para ordenarlas.',
   },
@@ -79,6 +78,8 @@ export const cardsStrings: Translation<typeof english> = {
     hint: 'Indica qué representa cada color en este proyecto: una trama, un punto de vista, un borrador.',
   },
   pdf: {
+    scope_one: 'La ficha que muestra el tablero, en color.',
+    scope_other: 'Las {{count, number}} fichas que muestra el tablero, en color.',
     title: 'Fichas en PDF',
     layout: 'Diseño',
     cutOut: 'Para recortar',

@@ -11,8 +11,6 @@ export const cardsStrings: Translation<typeof english> = {
   startWriting: 'Commencer à écrire',
   deleted: 'Fiche supprimée',
   deletedCards: 'Fiches supprimées',
-  openBoard: 'Ouvrir le tableau',
-  showAll: 'Afficher toutes les fiches',
   noCardHere: 'Aucune fiche pour ce passage',
   current: 'En cours',
   notWritten: 'Pas encore écrit',
@@ -35,6 +33,7 @@ export const cardsStrings: Translation<typeof english> = {
   },
   strip: 'La longueur de l’histoire par couleur : {{shares}}',
   empty: {
+    panelHint: 'Aucune fiche. Ajoutez-en une pour garder le plan à côté du texte.',
     title: 'Aucune fiche',
     hint: 'Notez chaque temps de l’histoire sur une fiche, puis faites glisser les fiches pour les ordonner.',
   },
@@ -79,6 +78,8 @@ export const cardsStrings: Translation<typeof english> = {
     hint: 'Indiquez ce que chaque couleur représente dans ce projet : une intrigue, un point de vue, une version.',
   },
   pdf: {
+    scope_one: 'La fiche affichée sur le tableau, en couleur.',
+    scope_other: 'Les {{count, number}} fiches affichées sur le tableau, en couleur.',
     title: 'Fiches en PDF',
     layout: 'Mise en page',
     cutOut: 'À découper',

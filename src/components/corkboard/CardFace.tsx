@@ -1,0 +1,86 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { NotebookCard } from '@/components/ui/cards/NotebookCard';
+import { AppText } from '@/components/ui/primitives/AppText';
+import { Touchable } from '@/components/ui/primitives/Touchable';
+import type { IndexCard } from '@/core/model/card';
+import { useTheme } from '@/theme/useTheme';
+
+import { CardMenu } from './CardMenu';
+import type { CardActions } from './useCardActions';
+import type { CardLabels } from './useCardLabels';
+
+interface Props extends CardLabels {
+  card: IndexCard;
+  actions: CardActions;
+  onPress: (card: IndexCard, isLinked: boolean) => void;
+  /** On the board, where all cards are alike. Beside the text a card is as tall as its words. */
+  height?: number;
+  /** Its scene or chapter holds the caret. */
+  isCurrent?: boolean;
+}
+
+export const CardFace = memo(function CardFace(props: Props): ReactElement {
+  const { card, number, colorName, isLinked, measures, actions, onPress, height, isCurrent } = props;
+  const { t } = useTranslation('cards');
+  const { colors, cardColors } = useTheme();
+  const tint = cardColors[card.color];
+  const footer = [isCurrent && t('current'), isLinked ? measures : t('notWritten')].filter(Boolean).join(' · ');
+  return (
+    <View style={styles.cell}>
+      <NotebookCard
+        testID="index-card"
+        tiltId={card.id}
+        style={[{ height }, isCurrent && { borderColor: colors.accent }]}
+      >
+        <View style={[styles.wash, { backgroundColor: `${tint}${isCurrent ? '2e' : '14'}` }]}>
+          <View style={[styles.bar, { backgroundColor: tint }]} />
+        </View>
+        <Touchable
+          aria-label={[card.title, colorName, footer, card.summary].filter(Boolean).join(', ')}
+          aria-current={isCurrent}
+          style={styles.face}
+          onPress={() => onPress(card, isLinked)}
+        >
+          <AppText kind="caption" color="soft" numberOfLines={1} style={styles.caption}>
+            {`${number} · ${colorName}`}
+          </AppText>
+          <AppText
+            kind="card"
+            color="heading"
+            testID="card-title"
+            numberOfLines={card.summary === '' ? 4 : 2}
+            style={[styles.title, card.summary !== '' && { borderBottomWidth: 1, borderColor: `${tint}66` }]}
+          >
+            {card.title}
+          </AppText>
+          <AppText kind="detail" color="soft" numberOfLines={3} style={styles.summary}>
+            {card.summary}
+          </AppText>
+          <AppText kind="detail" color={isLinked ? 'accent' : 'muted'} numberOfLines={1}>
+            {footer}
+          </AppText>
+        </Touchable>
+        <View style={styles.menu}>
+          <CardMenu card={card} isLinked={isLinked} actions={actions} />
+        </View>
+      </NotebookCard>
+    </View>
+  );
+});
+
+export const CARD_GAP = 12;
+
+// Plain styles, because a drag that scrolls redraws a row of cards every few frames.
+const styles = StyleSheet.create({
+  cell: { padding: CARD_GAP / 2 },
+  wash: { position: 'absolute', inset: 0, borderRadius: 15, overflow: 'hidden' },
+  bar: { height: 7 },
+  face: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 14, paddingTop: 18, paddingBottom: 12, borderRadius: 15 },
+  caption: { marginRight: 28, fontSize: 11 },
+  title: { fontSize: 17, lineHeight: 21, paddingTop: 7, paddingBottom: 3, flexShrink: 0 },
+  summary: { flexGrow: 0, flexShrink: 1, marginTop: 6, marginBottom: 'auto', fontSize: 12.5 },
+  menu: { position: 'absolute', top: 4, right: 0 },
+});

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import { MoveToSheet } from '@/components/ui/reorder/MoveToSheet';
+import type { IndexCard } from '@/core/model/card';
+
+import { CardEditor } from './CardEditor';
+import type { CardActions, CardTask } from './useCardActions';
+import type { CardLabels } from './useCardLabels';
+
+interface Props {
+  task: CardTask;
+  /** The cards in view, which are those that a card can move among. */
+  cards: readonly IndexCard[];
+  labelsOf: (card: IndexCard) => CardLabels;
+  actions: CardActions;
+  /** Brings a card that was saved or moved into view. */
+  onReveal: (card: IndexCard) => void;
+}
+
+export function CardTaskSheet({ task, cards, labelsOf, actions, onReveal }: Props): ReactElement {
+  if (task.kind !== 'move') return <CardEditor task={task} actions={actions} onSaved={onReveal} />;
+  return (
+    <MoveToSheet
+      items={cards}
+      moved={task.card}
+      keyOf={(card) => card.id}
+      labelOf={(card) => card.title}
+      numberOf={(card) => labelsOf(card).number}
+      onMove={(card, neighbour) => {
+        actions.move(card, neighbour);
+        onReveal(card);
+      }}
+      onClose={() => actions.begin(undefined)}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useWriting } from '@/components/writing/useWriting';
+import type { IndexCard } from '@/core/model/card';
+
+import { CardTaskSheet } from './CardTaskSheet';
+import { CurrentCardLine } from './CurrentCardLine';
+import { PanelHeading } from './PanelHeading';
+import { PanelList } from './PanelList';
+import { PanelSheet } from './PanelSheet';
+import { useCardActions } from './useCardActions';
+import { useCardLabels } from './useCardLabels';
+import { useCards } from './useCards';
+import { useCurrentCard } from './useCurrentCard';
+import { useStoryFacts } from './useStoryFacts';
+
+const TYPING_REST_MS = 600;
+
+/** The cards on the writing screen: a column beside the text on a tablet, and a sheet under it on a phone. */
+export function CardsPanel({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation('cards');
+  const { placement, keyboardUp, goTo } = useWriting();
+  const cards = useCards();
+  const current = useCurrentCard();
+  const facts = useStoryFacts(true, TYPING_REST_MS);
+  const labelsOf = useCardLabels(cards, facts);
+  const [actions, task] = useCardActions(goTo);
+  const [touched, setTouched] = useState<IndexCard>();
+  const isShrunk = placement === 'sheet' && keyboardUp;
+
+  const heading = (
+    <PanelHeading onAdd={() => actions.begin({ kind: 'add', afterId: current?.id })} onClose={onClose}>
+      {isShrunk ? (
+        <CurrentCardLine card={current} labelsOf={labelsOf} onPress={(card) => actions.begin({ kind: 'edit', card })} />
+      ) : undefined}
+    </PanelHeading>
+  );
+  const renderList = (hiddenHeight?: number): ReactElement => (
+    <PanelList
+      cards={cards}
+      labelsOf={labelsOf}
+      actions={actions}
+      currentId={current?.id}
+      touched={touched}
+      lacksCards={facts.lacksCards}
+      hiddenHeight={hiddenHeight}
+    />
+  );
+
+  return (
+    <>
+      {placement === 'sheet' ? (
+        <PanelSheet heading={heading} renderList={renderList} onClose={onClose} />
+      ) : (
+        <View role="complementary" aria-label={t('panel')} className="flex-1 pt-1">
+          {heading}
+          {renderList()}
+        </View>
+      )}
+      {task && <CardTaskSheet task={task} cards={cards} labelsOf={labelsOf} actions={actions} onReveal={setTouched} />}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/primitives/AppText';
+import { Button } from '@/components/ui/primitives/Button';
+import type { IndexCard } from '@/core/model/card';
+
+import { CardFace } from './CardFace';
+import type { CardActions } from './useCardActions';
+import type { CardLabels } from './useCardLabels';
+import { useReveal } from './useReveal';
+import { useStoryUnit } from './useStoryUnit';
+
+interface Props {
+  cards: readonly IndexCard[];
+  labelsOf: (card: IndexCard) => CardLabels;
+  actions: CardActions;
+  currentId: string | undefined;
+  /** The card that was last saved or moved. */
+  touched: IndexCard | undefined;
+  lacksCards: boolean;
+  /** How much of the list is below the screen, in a sheet that is half open. */
+  hiddenHeight?: number;
+}
+
+/** The cards beside the text. It keeps the current one in view, and a tap on a linked one goes to its text. */
+export function PanelList(props: Props): ReactElement {
+  const { cards, labelsOf, actions, currentId, touched, lacksCards, hiddenHeight = 0 } = props;
+  const { t } = useTranslation('cards');
+  const unit = useStoryUnit();
+  const list = useRef<FlashListRef<IndexCard>>(null);
+  const reveal = useReveal(list, cards, hiddenHeight);
+  useEffect(() => void (currentId && reveal({ id: currentId })), [currentId, reveal]);
+  useEffect(() => void (touched && reveal(touched)), [touched, reveal]);
+
+  const open = useCallback(
+    (card: IndexCard, isLinked: boolean) => (isLinked ? actions.write(card) : actions.begin({ kind: 'edit', card })),
+    [actions],
+  );
+  const renderCard = useCallback(
+    ({ item }: { item: IndexCard }) => (
+      <CardFace card={item} {...labelsOf(item)} actions={actions} isCurrent={item.id === currentId} onPress={open} />
+    ),
+    [labelsOf, actions, currentId, open],
+  );
+  const first = cards.findIndex(({ id }) => id === currentId);
+
+  return (
+    <FlashList
+      ref={list}
+      data={cards}
+      keyExtractor={(card) => card.id}
+      renderItem={renderCard}
+      initialScrollIndex={first > 0 ? first : undefined}
+      contentContainerStyle={{ paddingHorizontal: 12, paddingBottom: hiddenHeight + 24 }}
+      keyboardShouldPersistTaps="handled"
+      ListEmptyComponent={
+        <View className="gap-3 px-1.5 pt-2">
+          <AppText color="soft">{t('empty.panelHint')}</AppText>
+          {lacksCards && <Button look="outlined" label={t(`fromText.${unit}`)} onPress={actions.addFromText} />}
+        </View>
+      }
+    />
+  );
+}

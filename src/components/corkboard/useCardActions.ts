@@ -1,0 +1,76 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/ui/layout/toasts';
+import { DEFAULT_CARD_COLOR, moveCard } from '@/core/cards/cardEdits';
+import { addCardsFromText } from '@/core/cards/cardsFromText';
+import { passageOf } from '@/core/cards/passages';
+import { startWriting } from '@/core/cards/startWriting';
+import type { CardColor, IndexCard } from '@/core/model/card';
+import { deleteItem, restoreItem } from '@/core/model/deletedItems';
+import { useChangeProject } from '@/hooks/useChangeProject';
+import { useLibrary } from '@/hooks/useLibrary';
+import { useProjectId } from '@/hooks/useProjectId';
+import { appEnvironment } from '@/platform/environment';
+
+import { useCurrentProject } from './useCurrentProject';
+
+/** The sheet that is open over the cards. */
+export type CardTask =
+  | { readonly kind: 'add'; readonly color?: CardColor; readonly afterId?: string }
+  | { readonly kind: 'edit' | 'move'; readonly card: IndexCard };
+
+export interface CardActions {
+  begin(task: CardTask | undefined): void;
+  move(card: IndexCard, neighbour: IndexCard): void;
+  remove(card: IndexCard): void;
+  /** Opens the card's text, first making its scene or chapter if it has none. */
+  write(card: IndexCard): void;
+  addFromText(): void;
+}
+
+export type GoToText = (place: { documentId: string; paragraph: number }) => void;
+
+/** What can be done to cards, on the board or beside the text. The actions keep their identity while `goTo` does. */
+export function useCardActions(goTo: GoToText): [CardActions, CardTask | undefined] {
+  const { t } = useTranslation(['cards', 'common']);
+  const library = useLibrary();
+  const projectId = useProjectId();
+  const change = useChangeProject();
+  const currentProject = useCurrentProject();
+  const [task, begin] = useState<CardTask>();
+
+  const actions = useMemo((): CardActions => {
+    const offerUndo = (message: string, onPress: () => void): void =>
+      showToast({ message, action: { label: t('common:undo'), onPress } });
+    return {
+      begin,
+      move: (card, neighbour) => change((project) => moveCard(project, card.id, neighbour.id)),
+      remove({ id }) {
+        change((project) => deleteItem(project, { list: 'cards', id }, appEnvironment.now()));
+        offerUndo(t('deleted'), () => change((project) => restoreItem(project, { list: 'cards', id })));
+      },
+      write({ id }) {
+        const before = currentProject();
+        change((project) => startWriting(appEnvironment, project, id));
+        const project = currentProject();
+        const card = project?.cards.find((other) => other.id === id);
+        const passage = project && card && passageOf(project, card);
+        if (!passage) return;
+        const isNewScene = passage.kind === 'scene' && project.documents !== before?.documents;
+        goTo({ documentId: passage.document.id, paragraph: passage.start + (isNewScene ? 1 : 0) });
+      },
+      addFromText() {
+        let count = 0;
+        const undo = library.updateReversibly(projectId, (project) => {
+          const added = addCardsFromText(appEnvironment, project, DEFAULT_CARD_COLOR);
+          count = added.project.cards.length - project.cards.length;
+          return added;
+        });
+        offerUndo(t('fromText.done', { count }), undo);
+      },
+    };
+  }, [change, currentProject, goTo, library, projectId, t]);
+
+  return [actions, task];
+}
