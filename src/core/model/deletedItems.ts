@@ -1,16 +1,17 @@
+import { documentTitle } from './documentTitle';
 import { dropUnusedImages } from './images';
 import { changeById } from './lists';
 import type { Project } from './project';
 
-/** The lists of a project whose items can be deleted and restored. */
-const DELETABLE_LISTS = ['documents', 'sheets', 'cards'] as const;
-
 export interface ItemAddress {
-  readonly list: (typeof DELETABLE_LISTS)[number];
+  readonly list: 'documents' | 'sheets' | 'cards';
   readonly id: string;
 }
 
 export interface DeletedItem extends ItemAddress {
+  readonly kind: 'document' | 'note' | 'sheet' | 'card';
+  /** Blank for an empty note or an untitled card. */
+  readonly name: string;
   readonly deletedAt: string;
 }
 
@@ -42,8 +43,16 @@ export function eraseItem(project: Project, { list, id }: ItemAddress): Project 
 }
 
 /** The latest deletion first. */
-export function deletedItems(project: Project): DeletedItem[] {
-  return DELETABLE_LISTS.flatMap((list) =>
-    project[list].flatMap(({ id, deletedAt }: Deletable) => (deletedAt === null ? [] : [{ list, id, deletedAt }])),
-  ).sort((a, b) => Date.parse(b.deletedAt) - Date.parse(a.deletedAt));
+export function deletedItems({ documents, sheets, cards }: Project): DeletedItem[] {
+  const items = [
+    ...documents.map((document) => {
+      const kind = document.kind === 'note' ? 'note' : 'document';
+      return { item: document, list: 'documents', kind, name: documentTitle(document, '') } as const;
+    }),
+    ...sheets.map((sheet) => ({ item: sheet, list: 'sheets', kind: 'sheet', name: sheet.name }) as const),
+    ...cards.map((card) => ({ item: card, list: 'cards', kind: 'card', name: card.title }) as const),
+  ];
+  return items
+    .flatMap(({ item: { id, deletedAt }, ...facts }) => (deletedAt === null ? [] : [{ id, deletedAt, ...facts }]))
+    .sort((a, b) => Date.parse(b.deletedAt) - Date.parse(a.deletedAt));
 }

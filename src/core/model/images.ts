@@ -15,7 +15,7 @@ export function addImage(project: Project, image: ImageAsset): Project {
   return { ...project, images: [...project.images, image] };
 }
 
-function shownImageIds({ documents, sheets }: Project): Set<unknown> {
+export function shownImageIds({ documents, sheets }: Project): Set<unknown> {
   const ids = new Set<unknown>(sheets.flatMap((sheet) => Object.values(sheet.values)));
   for (const { paragraphs } of documents) for (const { imageId } of paragraphs) ids.add(imageId);
   return ids;

@@ -9,9 +9,9 @@ import { documentTitle } from './documentTitle';
 import { downscaledSize } from './images';
 import { nameProblem } from './names';
 import { createNote, discardBlankNote, notesOf } from './notes';
-import { moveDocument, nextStoryDocument, renameDocument } from './outline';
+import { moveDocument, nextDocumentTitle, renameDocument } from './outline';
 import { createParagraph } from './paragraph';
-import { applyRunningText } from './runningText';
+import { applyRunningText, hasOwnRunningText, restoreRunningText } from './runningText';
 
 const env = testEnvironment(1);
 const book = manuscript([['Oak.'], ['Elm.'], ['Ash.']]);
@@ -51,7 +51,7 @@ describe('a title', () => {
 
 test('a new chapter takes the next number that is free', () => {
   const shorter = deleteItem(book, { list: 'documents', id: first }, env.now());
-  expect(nextStoryDocument(env, shorter, (number) => `Chapter ${number}`).title).toBe('Chapter 4');
+  expect(nextDocumentTitle(shorter, (number) => `Chapter ${number}`)).toBe('Chapter 4');
 });
 
 test('a document moves either way', () => {
@@ -101,6 +101,10 @@ test('a header goes to every chapter or to one, and never between chapters and n
   expect(lefts(second, 'all')).toEqual(['Draft', 'Draft', 'Draft', '']);
   expect(lefts(second, 'one')).toEqual(['', 'Draft', '', '']);
   expect(lefts(note.id, 'all')).toEqual(['', '', '', 'Draft']);
+
+  const apart = applyRunningText(withNote, second, texts, 'one');
+  expect([first, second].map((id) => hasOwnRunningText(apart, id))).toEqual([false, true]);
+  expect(restoreRunningText(apart, withNote)).toEqual(withNote);
 });
 
 test('the marks follow the language, but for one that the writer worded', () => {

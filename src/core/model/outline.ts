@@ -1,15 +1,13 @@
-import { createDocument } from './create';
-import type { Document } from './document';
 import { changeDocument, storyDocuments } from './documents';
-import type { Environment } from './environment';
 import { moveOntoId } from './lists';
-import { freeName } from './names';
 import type { Project } from './project';
 
-/** The next chapter or script, not yet in the project, numbered after those that it has. */
-export function nextStoryDocument(env: Environment, project: Project, titleFor: (number: number) => string): Document {
+/** A numbered title for the next chapter or script, which none of the others has. */
+export function nextDocumentTitle(project: Project, titleFor: (number: number) => string): string {
   const titles = storyDocuments(project).map((document) => document.title);
-  return createDocument(env, project, { title: freeName(titles, titleFor, titles.length + 1) });
+  let number = titles.length + 1;
+  while (titles.includes(titleFor(number))) number++;
+  return titleFor(number);
 }
 
 /** Only a note can lose its title: it then goes by its first words again. */

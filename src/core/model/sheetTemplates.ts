@@ -2,8 +2,8 @@ import { DEFAULT_SHEET_TEMPLATES } from './defaultSheetTemplates';
 import { dropUnusedImages } from './images';
 import { changeById, moveOnto } from './lists';
 import { memoizeByIdentity } from './memoize';
-import type { Project } from './project';
-import type { SheetField, SheetTemplate, StorySheet } from './storySheet';
+import type { Project, Reversible } from './project';
+import { withValue, type SheetField, type SheetTemplate, type StorySheet } from './storySheet';
 
 const withDefaults = memoizeByIdentity((stored: readonly SheetTemplate[]): readonly SheetTemplate[] => {
   const standard = DEFAULT_SHEET_TEMPLATES.map(
@@ -79,14 +79,25 @@ export function countFilled(project: Pick<Project, 'sheets'>, templateId: string
     .length;
 }
 
-export function removeField(project: Project, templateId: string, key: string): Project {
-  const sheets = project.sheets.map((sheet) => {
-    if (sheet.templateId !== templateId) return sheet;
-    const { [key]: _dropped, ...values } = sheet.values;
-    return { ...sheet, values };
+/** The field's values go with it, and the undo brings them back. */
+export function removeField(project: Project, templateId: string, key: string): Reversible {
+  const fields = findSheetTemplate(project, templateId)?.fields ?? [];
+  const place = fields.findIndex((field) => field.key === key);
+  const dropped = new Map(sheetsUsing(project, templateId).map(({ id, values }) => [id, values[key]]));
+  const sheets = project.sheets.map((sheet) => (dropped.has(sheet.id) ? withValue(sheet, key, '') : sheet));
+  const emptied = dropUnusedImages(project, { ...project, sheets });
+  const droppedImages = project.images.filter((image) => !emptied.images.includes(image));
+
+  const undo = (later: Project): Project => ({
+    ...changeFields(later, templateId, (kept) => [
+      ...kept.slice(0, place),
+      ...fields.slice(place, place + 1),
+      ...kept.slice(place),
+    ]),
+    sheets: later.sheets.map((sheet) =>
+      dropped.has(sheet.id) ? withValue(sheet, key, dropped.get(sheet.id) ?? '') : sheet,
+    ),
+    images: [...later.images, ...droppedImages],
   });
-  const changed = changeFields({ ...project, sheets }, templateId, (fields) =>
-    fields.filter((field) => field.key !== key),
-  );
-  return dropUnusedImages(project, changed);
+  return { project: changeFields(emptied, templateId, (all) => all.filter((field) => field.key !== key)), undo };
 }

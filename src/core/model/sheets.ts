@@ -2,7 +2,7 @@ import { dropUnusedImages } from './images';
 import { changeById, moveOntoId } from './lists';
 import type { Project } from './project';
 import { sheetTemplatesOf } from './sheetTemplates';
-import type { SheetTemplate, StorySheet } from './storySheet';
+import { withValue, type SheetTemplate, type StorySheet } from './storySheet';
 
 export function findSheet(project: Pick<Project, 'sheets'>, id: string): StorySheet | undefined {
   return project.sheets.find((sheet) => sheet.id === id);
@@ -29,10 +29,7 @@ export function moveSheet(project: Project, id: string, neighbourId: string): Pr
 }
 
 export function setSheetValue(project: Project, id: string, key: string, value: StorySheet['values'][string]): Project {
-  return changeSheet(project, id, (sheet) => {
-    const { [key]: _replaced, ...values } = sheet.values;
-    return { ...sheet, values: value.length === 0 ? values : { ...values, [key]: value } };
-  });
+  return changeSheet(project, id, (sheet) => withValue(sheet, key, value));
 }
 
 /** An empty `imageId` clears the field. The image that it replaces leaves the project. */

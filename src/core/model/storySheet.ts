@@ -25,3 +25,9 @@ export interface StorySheet {
   readonly values: Readonly<Record<string, string | readonly string[]>>;
   readonly deletedAt: string | null;
 }
+
+/** An empty value is not stored. */
+export function withValue(sheet: StorySheet, key: string, value: StorySheet['values'][string]): StorySheet {
+  const { [key]: _replaced, ...values } = sheet.values;
+  return { ...sheet, values: value.length === 0 ? values : { ...values, [key]: value } };
+}

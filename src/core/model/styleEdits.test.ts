@@ -1,6 +1,13 @@
 import { manuscript } from '@test/support/projects';
 
-import { addStyle, changeStyle, countParagraphsInStyle, deleteStyle, resetStyle } from './styleEdits';
+import {
+  addStyle,
+  changeStyle,
+  countParagraphsInStyle,
+  deleteStyle,
+  departsFromStandard,
+  resetStyle,
+} from './styleEdits';
 import { findStyle } from './styles';
 
 const book = manuscript([['Oak.', ['letter', 'Dear Otto,']], ['Elm.']]);
@@ -27,6 +34,10 @@ test('a deleted style hands over its paragraphs and the styles that led to it', 
 
 test('a built-in style is reset, and never deleted', () => {
   const changed = changeStyle(book, 'body', { sizePt: 14, font: 'arimo' });
+  expect([book, changed].map((project) => departsFromStandard(project, project.styleSheet.styles[0]))).toEqual([
+    false,
+    true,
+  ]);
   expect(deleteStyle(changed, 'body', 'heading')).toBe(changed);
   expect(resetStyle(changed, 'body').styleSheet).toEqual(book.styleSheet);
 });

@@ -27,6 +27,14 @@ export function standardStyle({ kind }: Pick<Project, 'kind'>, key: string): Par
   return TEMPLATES[kind].styles.find((style) => style.key === key);
 }
 
+export function departsFromStandard(project: Pick<Project, 'kind'>, style: ParagraphStyle): boolean {
+  const standard = standardStyle(project, style.key);
+  return (
+    standard !== undefined &&
+    Object.entries(standard).some(([name, value]) => style[name as keyof ParagraphStyle] !== value)
+  );
+}
+
 export function resetStyle(project: Project, key: string): Project {
   const standard = standardStyle(project, key);
   return withStyles(

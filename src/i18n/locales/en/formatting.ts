@@ -40,7 +40,7 @@ export const formattingStrings = {
     offPaper: 'This would put the text off the edge of the paper.',
     noRoom: 'This leaves no room for text: a line needs at least {{needed}} in.',
   },
-  resetStyle: 'Reset this style',
+  reset: 'Reset',
   styleReset: 'The style is back to standard',
   deleteStyle: 'Delete style',
   styleUse_one: '{{count, number}} paragraph has this style.',
@@ -51,10 +51,6 @@ export const formattingStrings = {
     'Styles, margins, headers and footers return to the template’s. Custom styles go, with any indents, fonts and sizes set by hand. Your words, emphasis and page breaks stay.',
   resetAllDone: 'The project is in standard format',
   runningText: 'Header and footer',
-  bands: {
-    header: 'Header',
-    footer: 'Footer',
-  },
   slots: {
     header: {
       left: 'Header, left',

@@ -43,7 +43,7 @@ export const formattingStrings: Translation<typeof english> = {
     offPaper: 'El texto se saldría del papel.',
     noRoom: 'No queda sitio para el texto: una línea necesita al menos {{needed}} pulg.',
   },
-  resetStyle: 'Restablecer este estilo',
+  reset: 'Restablecer',
   styleReset: 'El estilo vuelve a ser el estándar',
   deleteStyle: 'Eliminar estilo',
   styleUse_one: '{{count, number}} párrafo tiene este estilo.',
@@ -54,10 +54,6 @@ export const formattingStrings: Translation<typeof english> = {
     'Los estilos, márgenes, encabezados y pies vuelven a ser los de la plantilla. Se quitan los estilos personalizados y las sangrías, fuentes y tamaños puestos a mano. Tus palabras, énfasis y saltos de página se conservan.',
   resetAllDone: 'El proyecto tiene el formato estándar',
   runningText: 'Encabezado y pie',
-  bands: {
-    header: 'Encabezado',
-    footer: 'Pie de página',
-  },
   slots: {
     header: {
       left: 'Encabezado, izquierda',

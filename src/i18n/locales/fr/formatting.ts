@@ -43,7 +43,7 @@ export const formattingStrings: Translation<typeof english> = {
     offPaper: 'Le texte sortirait de la feuille.',
     noRoom: 'Il ne reste pas de place pour le texte : une ligne demande au moins {{needed}} po.',
   },
-  resetStyle: 'Réinitialiser ce style',
+  reset: 'Réinitialiser',
   styleReset: 'Le style est revenu à la norme',
   deleteStyle: 'Supprimer le style',
   styleUse_one: '{{count, number}} paragraphe a ce style.',
@@ -54,10 +54,6 @@ export const formattingStrings: Translation<typeof english> = {
     'Les styles, marges, en-têtes et pieds de page redeviennent ceux du modèle. Les styles personnalisés disparaissent, avec les retraits, polices et tailles réglés à la main. Vos mots, leur mise en valeur et vos sauts de page restent.',
   resetAllDone: 'Le projet est au format standard',
   runningText: 'En-tête et pied de page',
-  bands: {
-    header: 'En-tête',
-    footer: 'Pied de page',
-  },
   slots: {
     header: {
       left: 'En-tête, gauche',

@@ -1,0 +1,1 @@
+export { StyleSheetScreen as default } from '@/components/formatting/StyleSheetScreen';

@@ -1,0 +1,78 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { NotFound } from '@/components/ui/layout/NotFound';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScreenTitle } from '@/components/ui/layout/ScreenTitle';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
+import { TopBar } from '@/components/ui/layout/TopBar';
+import { ToggleRow } from '@/components/ui/pickers/ToggleRow';
+import { AppText } from '@/components/ui/primitives/AppText';
+import { routes } from '@/constants/routes';
+import { findDocument, storyDocuments } from '@/core/model/documents';
+import { documentTitle } from '@/core/model/documentTitle';
+import {
+  applyRunningText,
+  hasOwnRunningText,
+  restoreRunningText,
+  RUNNING_TEXT_SLOTS,
+  type RunningTexts,
+} from '@/core/model/runningText';
+import { useChangeProject } from '@/hooks/useChangeProject';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useShownProject } from '@/hooks/useShownProject';
+
+import { RunningTextSample } from './RunningTextSample';
+import { SlotField } from './SlotField';
+
+const BANDS = ['header', 'footer'] as const;
+
+export function RunningTextScreen({ documentId }: { documentId: string }): ReactElement {
+  const { t } = useTranslation(['formatting', 'outline']);
+  const project = useShownProject();
+  const changeProject = useChangeProject();
+  const goBack = useGoBack(routes.outline(project.id));
+  const [opened] = useState(project);
+  const [isForAll, setForAll] = useState(() => !hasOwnRunningText(project, documentId));
+  const [activeSlot, setActiveSlot] = useState('header.right');
+  const document = findDocument(project, documentId);
+  if (!document || document.unreadable) return <NotFound />;
+
+  // Starting from the project as it was lets the switch give the other documents their own text back.
+  const apply = (texts: RunningTexts, forAll: boolean): void => {
+    setForAll(forAll);
+    changeProject(
+      (current) => applyRunningText(restoreRunningText(current, opened), documentId, texts, forAll ? 'all' : 'one'),
+      { typing: true },
+    );
+  };
+
+  return (
+    <Screen>
+      <TopBar onBack={goBack} />
+      <View className="px-6 pb-3">
+        <RunningTextSample project={project} texts={document} />
+      </View>
+      <ScrollBody>
+        <ScreenTitle caption={documentTitle(document, t('outline:untitledNote'))} title={t('runningText')} />
+        <AppText color="soft">{t('tokenHint')}</AppText>
+        {document.kind !== 'note' && storyDocuments(project).length > 1 && (
+          <ToggleRow label={t('applyToAll')} on={isForAll} onChange={(on) => apply(document, on)} />
+        )}
+        {BANDS.map((band) =>
+          RUNNING_TEXT_SLOTS.map((slot) => (
+            <SlotField
+              key={slot}
+              label={t(`slots.${band}.${slot}`)}
+              value={document[band][slot]}
+              showsTokens={activeSlot === `${band}.${slot}`}
+              onFocus={() => setActiveSlot(`${band}.${slot}`)}
+              onChange={(text) => apply({ ...document, [band]: { ...document[band], [slot]: text } }, isForAll)}
+            />
+          )),
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/ui/primitives/Chip';
+import { TextField } from '@/components/ui/primitives/TextField';
+import { RUNNING_TEXT_TOKENS } from '@/core/model/runningText';
+
+interface Props {
+  label: string;
+  value: string;
+  /** The slot last focused has the tokens under it, where the keyboard leaves them in view. */
+  showsTokens: boolean;
+  onFocus: () => void;
+  onChange: (text: string) => void;
+}
+
+interface Selection {
+  readonly start: number;
+  readonly end: number;
+}
+
+export function SlotField({ label, value, showsTokens, onFocus, onChange }: Props): ReactElement {
+  const { t } = useTranslation('formatting');
+  const selection = useRef<Selection>(undefined);
+  const [placedCaret, setPlacedCaret] = useState<Selection>();
+
+  const insert = (token: string): void => {
+    const { start, end } = selection.current ?? { start: value.length, end: value.length };
+    onChange(value.slice(0, start) + token + value.slice(end));
+    selection.current = { start: start + token.length, end: start + token.length };
+    setPlacedCaret(selection.current);
+  };
+
+  return (
+    <View>
+      <TextField
+        label={label}
+        value={value}
+        selection={placedCaret}
+        autoCapitalize="none"
+        autoCorrect={false}
+        onFocus={onFocus}
+        onChangeText={(text) => {
+          setPlacedCaret(undefined);
+          onChange(text);
+        }}
+        onSelectionChange={({ nativeEvent }) => {
+          selection.current = nativeEvent.selection;
+          setPlacedCaret(undefined);
+        }}
+      />
+      {showsTokens && (
+        <View className="flex-row flex-wrap gap-x-1.5 pt-1">
+          {RUNNING_TEXT_TOKENS.map((token) => (
+            <Chip
+              key={token}
+              keepsFocus
+              label={token}
+              aria-label={t('insertToken', { token })}
+              onPress={() => insert(token)}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SectionHeading } from '@/components/ui/layout/SectionHeading';
+import { ChoiceChips } from '@/components/ui/pickers/ChoiceChips';
+import { SelectField } from '@/components/ui/pickers/SelectField';
+import { ToggleRow } from '@/components/ui/pickers/ToggleRow';
+import { LiveField } from '@/components/ui/primitives/LiveField';
+import { ALIGNMENTS, FONT_KEYS } from '@/core/model/paragraph';
+import type { Project } from '@/core/model/project';
+import { changeStyle, standardStyle, type StyleSettings } from '@/core/model/styleEdits';
+import type { ParagraphStyle } from '@/core/model/styles';
+import type { StyleMeasure } from '@/core/pages/styleLimits';
+import { FONT_NAMES } from '@/editor/view/fontStacks';
+import { useChangeProject } from '@/hooks/useChangeProject';
+import { nameError } from '@/i18n/nameError';
+import { styleName } from '@/i18n/styleName';
+
+import { MeasureField } from './MeasureField';
+import { styleOptions, takenStyleNames } from './styleNames';
+
+type Switch = 'bold' | 'italic' | 'underline' | 'allCaps' | 'keepWithNext' | 'pageBreakBefore';
+
+/** Every setting of one style. Each takes effect as it is changed. */
+export function StyleForm({ project, style }: { project: Project; style: ParagraphStyle }): ReactElement {
+  const { t } = useTranslation(['formatting', 'outline']);
+  const { t: common } = useTranslation();
+  const changeProject = useChangeProject();
+  const set = (settings: StyleSettings): void =>
+    changeProject((current) => changeStyle(current, style.key, settings), { typing: true });
+
+  const rename = (typed: string): void => {
+    const standard = standardStyle(project, style.key);
+    set({ name: standard && styleName(standard, common) === typed.trim() ? standard.name : typed.trim() });
+  };
+  const measures = (...names: StyleMeasure[]): ReactElement[] =>
+    names.map((name) => <MeasureField key={name} project={project} style={style} measure={name} onChange={set} />);
+  const switches = (...names: Switch[]): ReactElement[] =>
+    names.map((name) => (
+      <ToggleRow key={name} label={t(`switches.${name}`)} on={style[name]} onChange={(on) => set({ [name]: on })} />
+    ));
+
+  return (
+    <>
+      <LiveField
+        label={t('outline:name')}
+        value={styleName(style, common)}
+        errorOf={(name) => nameError(name, takenStyleNames(project.styleSheet, style.key))}
+        onSave={rename}
+      />
+      <SelectField
+        label={t('nextStyle')}
+        value={style.nextStyleKey}
+        options={styleOptions(project.styleSheet)}
+        onChange={(nextStyleKey) => set({ nextStyleKey })}
+      />
+      <SectionHeading title={t('sections.type')} />
+      <SelectField
+        label={t('font')}
+        value={style.font}
+        options={FONT_KEYS.map((value) => ({ value, label: FONT_NAMES[value] }))}
+        onChange={(font) => set({ font })}
+      />
+      {measures('sizePt')}
+      <View>{switches('bold', 'italic', 'underline', 'allCaps')}</View>
+      <SectionHeading title={t('sections.indents')} />
+      <ChoiceChips
+        label={t('alignment')}
+        value={style.alignment}
+        options={ALIGNMENTS.map((value) => ({ value, label: t(`alignments.${value}`) }))}
+        onChange={(alignment) => set({ alignment })}
+      />
+      {measures('leftIndentIn', 'rightIndentIn', 'firstLineIndentIn')}
+      <SectionHeading title={t('sections.spacing')} />
+      {measures('spaceBeforeLines', 'lineSpacing')}
+      <View>{switches('keepWithNext', 'pageBreakBefore')}</View>
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScreenTitle } from '@/components/ui/layout/ScreenTitle';
+import { ScrollBody } from '@/components/ui/layout/ScrollBody';
+import { TopBar } from '@/components/ui/layout/TopBar';
+import { SelectField } from '@/components/ui/pickers/SelectField';
+import { LiveField } from '@/components/ui/primitives/LiveField';
+import { routes } from '@/constants/routes';
+import { setProjectLanguage } from '@/core/model/details';
+import { lastNameOf } from '@/core/model/printed';
+import { LANGUAGES } from '@/core/model/project';
+import { useChangeProject } from '@/hooks/useChangeProject';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useShownProject } from '@/hooks/useShownProject';
+import { nameError, optionalNameError } from '@/i18n/nameError';
+
+import { ContinuationFields } from './ContinuationFields';
+
+export function DetailsScreen(): ReactElement {
+  const { t } = useTranslation(['outline', 'common']);
+  const project = useShownProject();
+  const changeProject = useChangeProject();
+
+  const bound = (name: 'title' | 'author' | 'lastName' | 'shortTitle') => ({
+    value: project[name],
+    errorOf: name === 'title' ? nameError : optionalNameError,
+    onSave: (text: string) => changeProject((current) => ({ ...current, [name]: text.trim() }), { typing: true }),
+  });
+
+  return (
+    <Screen>
+      <TopBar onBack={useGoBack(routes.outline(project.id))} />
+      <ScrollBody>
+        <ScreenTitle caption={project.title} title={t('details.title')} />
+        <LiveField {...bound('title')} label={t('common:title')} />
+        <LiveField {...bound('author')} label={t('details.author')} autoCapitalize="words" />
+        <LiveField
+          {...bound('lastName')}
+          label={t('details.lastName')}
+          hint={t('details.lastNameHint')}
+          placeholder={lastNameOf(project)}
+          autoCapitalize="words"
+        />
+        <LiveField
+          {...bound('shortTitle')}
+          label={t('details.shortTitle')}
+          hint={t('details.shortTitleHint')}
+          placeholder={project.title}
+        />
+        <SelectField
+          label={t('details.language')}
+          value={project.language}
+          options={LANGUAGES.map((value) => ({ value, label: t(`common:languages.${value}`) }))}
+          onChange={(language) => changeProject((current) => setProjectLanguage(current, language))}
+        />
+        {project.kind === 'screenplay' && (
+          <ContinuationFields key={project.language} marks={project.styleSheet.continuations} />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

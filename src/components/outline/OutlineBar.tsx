@@ -1,0 +1,47 @@
+import { useRouter } from 'expo-router';
+import ImportGlyph from 'lucide-static/icons/file-input.svg';
+import DetailsGlyph from 'lucide-static/icons/info.svg';
+import NoteGlyph from 'lucide-static/icons/notebook-pen.svg';
+import RunningTextGlyph from 'lucide-static/icons/panel-top.svg';
+import StylesGlyph from 'lucide-static/icons/pilcrow.svg';
+import ExportGlyph from 'lucide-static/icons/share.svg';
+import TrashGlyph from 'lucide-static/icons/trash-2.svg';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CornerMenu } from '@/components/ui/layout/CornerMenu';
+import { TopBar } from '@/components/ui/layout/TopBar';
+import { IconButton } from '@/components/ui/primitives/IconButton';
+import { routes } from '@/constants/routes';
+import { storyDocuments } from '@/core/model/documents';
+import type { Project } from '@/core/model/project';
+import { useQuickNote } from '@/hooks/useQuickNote';
+
+export function OutlineBar({ project }: { project: Project }): ReactElement {
+  const { t } = useTranslation(['outline', 'formatting']);
+  const router = useRouter();
+  const { id } = project;
+  const addNote = useQuickNote(id);
+  const first = storyDocuments(project).find(({ unreadable }) => !unreadable);
+  const to = (route: string) => (): void => router.navigate(route);
+
+  return (
+    <TopBar onBack={() => router.dismissTo(routes.library)}>
+      <IconButton label={t('quickNote.label')} glyph={NoteGlyph} onPress={addNote} />
+      <CornerMenu
+        items={[
+          { label: t('export'), glyph: ExportGlyph, onPress: to(routes.export(id)) },
+          { label: t('importInto'), glyph: ImportGlyph, onPress: to(routes.import(id)) },
+          { label: t('formatting:styleSheet'), glyph: StylesGlyph, onPress: to(routes.styles(id)) },
+          first !== undefined && {
+            label: t('formatting:runningText'),
+            glyph: RunningTextGlyph,
+            onPress: to(routes.runningText(id, first.id)),
+          },
+          { label: t('details.title'), glyph: DetailsGlyph, onPress: to(routes.details(id)) },
+          { label: t('deleted.title'), glyph: TrashGlyph, onPress: to(routes.deleted(id)) },
+        ]}
+      />
+    </TopBar>
+  );
+}

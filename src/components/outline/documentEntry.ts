@@ -1,0 +1,54 @@
+import { t } from 'i18next';
+import HeadingGlyph from 'lucide-static/icons/heading.svg';
+import HistoryGlyph from 'lucide-static/icons/history.svg';
+import RunningTextGlyph from 'lucide-static/icons/panel-top.svg';
+
+import { routes } from '@/constants/routes';
+import type { Document } from '@/core/model/document';
+import { documentTitle } from '@/core/model/documentTitle';
+import { moveDocument, renameDocument, setPrintsTitle } from '@/core/model/outline';
+import { scenesOf } from '@/core/model/scenes';
+import { countWords } from '@/core/model/wordCount';
+
+import type { Entry } from './entry';
+import type { ProjectActions } from './useProjectActions';
+
+function describe({ kind, paragraphs, unreadable }: Document): string {
+  if (unreadable) return t('unreadable', { ns: 'outline' });
+  const words = t('words', { count: countWords(paragraphs) });
+  return kind === 'screenplay'
+    ? `${t('scenes', { ns: 'outline', count: scenesOf(paragraphs).length })} · ${words}`
+    : words;
+}
+
+/** A chapter, a script or a note. */
+export function documentEntry(document: Document, actions: ProjectActions): Entry {
+  const { id, kind, printsTitle, unreadable } = document;
+  const { projectId, go, change } = actions;
+  const title = documentTitle(document, t('untitledNote', { ns: 'outline' }));
+  return {
+    key: id,
+    group: kind === 'note' ? 'notes' : 'documents',
+    title,
+    describe: () => describe(document),
+    open: () => go(routes.write(projectId, id)),
+    rename: unreadable ? undefined : (name) => change((project) => renameDocument(project, id, name)),
+    moveOnto: (neighbourId) => change((project) => moveDocument(project, id, neighbourId)),
+    remove: () => actions.deleteItem(title, { list: 'documents', id }),
+    moreActions: () => [
+      kind === 'manuscript' && {
+        label: t(printsTitle ? 'omitTitle' : 'printTitle', { ns: 'outline' }),
+        glyph: HeadingGlyph,
+        disabled: unreadable,
+        onPress: () => change((project) => setPrintsTitle(project, id, !printsTitle)),
+      },
+      {
+        label: t('runningText', { ns: 'formatting' }),
+        glyph: RunningTextGlyph,
+        disabled: unreadable,
+        onPress: () => go(routes.runningText(projectId, id)),
+      },
+      { label: t('history', { ns: 'outline' }), glyph: HistoryGlyph, onPress: () => go(routes.history(projectId, id)) },
+    ],
+  };
+}

@@ -1,0 +1,49 @@
+import { t } from 'i18next';
+import PlusGlyph from 'lucide-static/icons/plus.svg';
+
+import { routes } from '@/constants/routes';
+import type { Document } from '@/core/model/document';
+import { plainText } from '@/core/model/paragraph';
+import { deleteScene, moveScene, renameScene, type ScenePlace } from '@/core/model/sceneEdits';
+import { scenesOf } from '@/core/model/scenes';
+
+import type { Entry } from './entry';
+import type { ProjectActions } from './useProjectActions';
+
+/** More than one line can show. */
+const OPENING_CHARACTERS = 160;
+
+export const sceneKey = ({ documentId, index }: ScenePlace): string => `${documentId}/${index}`;
+const indexOfKey = (key: string): number => Number(key.split('/').pop());
+
+/** A script's scenes. Whatever is done to one is done to the script. */
+export function sceneEntries(script: Document, actions: ProjectActions, onAdd: (place: ScenePlace) => void): Entry[] {
+  const { id: documentId, paragraphs } = script;
+  const { projectId, go, change } = actions;
+  return scenesOf(paragraphs).map(({ heading, start, end }, index) => {
+    const place = { documentId, index };
+    const title = heading.trim().toUpperCase() || t('untitledScene', { ns: 'outline' });
+    return {
+      key: sceneKey(place),
+      group: documentId,
+      title,
+      mark: index + 1,
+      editedName: heading,
+      describe: () => {
+        const opening = paragraphs.slice(start + 1, end).find(({ runs }) => runs.length > 0);
+        return opening ? plainText(opening).slice(0, OPENING_CHARACTERS) : '';
+      },
+      open: () => go(routes.write(projectId, documentId, { paragraph: start })),
+      rename: (name) => change((project) => renameScene(project, place, name)),
+      moveOnto: (neighbourKey) => change((project) => moveScene(project, place, indexOfKey(neighbourKey))),
+      remove: () => actions.deleteReversibly(title, (project) => deleteScene(project, place)),
+      moreActions: () => [
+        {
+          label: t('new.sceneAfter', { ns: 'outline' }),
+          glyph: PlusGlyph,
+          onPress: () => onAdd({ documentId, index: index + 1 }),
+        },
+      ],
+    };
+  });
+}
