@@ -13,11 +13,3 @@ export function nameProblem(name: string, taken: readonly string[] = []): NamePr
   if (name.trim().length > NAME_LIMIT) return 'tooLong';
   return taken.some((other) => comparable(other) === comparable(name)) ? 'taken' : undefined;
 }
-
-/** The first numbered name, counting from `first`, that is not taken. */
-export function freeName(taken: readonly string[], nameFor: (number: number) => string, first: number = 1): string {
-  const used = new Set(taken.map(comparable));
-  let number = first;
-  while (used.has(comparable(nameFor(number)))) number++;
-  return nameFor(number);
-}

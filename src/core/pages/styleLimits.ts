@@ -1,7 +1,6 @@
 import type { Project } from '../model/project';
 import type { ParagraphStyle } from '../model/styles';
-import { frameOf, SLACK } from './geometry';
-import { POINTS_PER_INCH } from './page';
+import { frameOf, POINTS_PER_INCH, SLACK } from './geometry';
 
 export const STYLE_MEASURES = [
   'sizePt',
