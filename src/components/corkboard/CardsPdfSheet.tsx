@@ -34,7 +34,7 @@ export function CardsPdfSheet({ cards, labelsOf, onClose }: Props): ReactElement
   };
   const make = async (pause: Pause): Promise<OutgoingPages> => {
     const title = `${project.title} - ${t('panel')}`;
-    const job = { heading: title, cards: cards.map(printed), layout, page: project.styleSheet.page };
+    const job = { heading: title, cards: cards.map(printed), layout, paper: project.styleSheet.page.paper };
     const pages = await cardPages(job, pause);
     return { stem: safeFileStem(title), pages, images: new Map(), title, author: '', language: project.language };
   };

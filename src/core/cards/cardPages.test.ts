@@ -1,9 +1,8 @@
-import { TEMPLATES } from '../model/templates';
 import { cardPages } from './cardPages';
 
 const card = (title, summary = '') => ({ caption: `${title} caption`, title, summary, color: '#c2453b' });
 const layOut = (cards, layout, paper = 'letter') =>
-  cardPages({ heading: 'Harbor', cards, layout, page: { ...TEMPLATES.other.page, paper } }, async () => undefined);
+  cardPages({ heading: 'Harbor', cards, layout, paper }, async () => undefined);
 const texts = (pages) => pages.flatMap(({ items }) => items.filter(({ kind }) => kind === 'text'));
 const bars = ({ items }) => items.filter(({ color }) => color === '#c2453b');
 const thirteen = Array.from({ length: 13 }, (_, index) => card(`Beat${index}`, 'The tide turns.'));

@@ -1,7 +1,6 @@
 import chunk from 'lodash/chunk';
 
-import type { PageSetup } from '../model/styles';
-import { frameOf } from '../pages/geometry';
+import { PAPER_SIZES, type Paper } from '../model/styles';
 import { moveItems, type BoxItem, type Page, type PageItem, type Pause } from '../pages/page';
 import { wrapText } from '../pages/wrapText';
 
@@ -21,8 +20,7 @@ export interface CardPrintJob {
   readonly heading: string;
   readonly cards: readonly PrintedCard[];
   readonly layout: CardLayout;
-  /** Only its paper is used. */
-  readonly page: PageSetup;
+  readonly paper: Paper;
 }
 
 interface Line {
@@ -124,8 +122,8 @@ function entries(card: PrintedCard, { width, height }: Size): Line[] {
 }
 
 /** The cards as pages for either painter: six to a sheet inside cutting lines, or one under another. */
-export async function cardPages({ heading, cards, layout, page }: CardPrintJob, pause: Pause): Promise<Page[]> {
-  const { sheetWidth: width, sheetHeight: height } = frameOf(page, 'note');
+export async function cardPages({ heading, cards, layout, paper }: CardPrintJob, pause: Pause): Promise<Page[]> {
+  const { width, height } = PAPER_SIZES[paper];
   const body = { width: width - 2 * MARGIN, height: height - TOP - MARGIN };
   const face = { width: body.width / COLUMNS, height: body.height / ROWS };
   const drawn: PageItem[][] = [];

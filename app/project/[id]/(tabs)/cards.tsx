@@ -1,0 +1,1 @@
+export { Corkboard as default } from '@/components/corkboard/Corkboard';
