@@ -3,6 +3,7 @@ import type { TitleBlock } from '../model/titleBlock';
 
 /** A field of a title page, single spaced. */
 export interface TitleField {
+  readonly name: keyof TitleBlock;
   readonly text: string;
   readonly alignment: Alignment;
   readonly underline?: true;
@@ -22,17 +23,15 @@ export interface TitleLayout {
 /** The line that a script's title is on. A manuscript's is halfway down the sheet. */
 export const SCRIPT_TITLE_LINE = 18;
 
-const fields = (alignment: Alignment, ...all: [text: string, gap: number][]): TitleField[] =>
-  all.filter(([text]) => text !== '').map(([text, gap]) => ({ text, gap, alignment }));
-
 export function titleLayout(block: TitleBlock, isScript: boolean): TitleLayout {
-  const { title, credit, author, byline, source, contact, draftDate, copyright, notes, wordCount } = block;
+  const fields = (alignment: Alignment, ...all: [name: keyof TitleBlock, gap: number][]): TitleField[] =>
+    all.map(([name, gap]) => ({ name, text: block[name], gap, alignment })).filter(({ text }) => text !== '');
   if (!isScript) {
     return {
-      topLeft: fields('left', [contact, 0]),
-      topRight: fields('right', [wordCount, 0], [draftDate, 0]),
-      middle: fields('center', [title, 0], [byline, 1], [source, 1]),
-      bottomLeft: fields('left', [notes, 0], [copyright, 1]),
+      topLeft: fields('left', ['contact', 0]),
+      topRight: fields('right', ['wordCount', 0], ['draftDate', 0]),
+      middle: fields('center', ['title', 0], ['byline', 1], ['source', 1]),
+      bottomLeft: fields('left', ['notes', 0], ['copyright', 1]),
       bottomRight: [],
     };
   }
@@ -40,10 +39,10 @@ export function titleLayout(block: TitleBlock, isScript: boolean): TitleLayout {
     topLeft: [],
     topRight: [],
     middle: [
-      { text: title.toUpperCase(), alignment: 'center', underline: true, gap: 0 },
-      ...fields('center', [credit, 3], [author, 2], [source, 4]),
+      { name: 'title', text: block.title.toUpperCase(), alignment: 'center', underline: true, gap: 0 },
+      ...fields('center', ['credit', 3], ['author', 2], ['source', 4]),
     ],
-    bottomLeft: fields('left', [notes, 0], [contact, 1], [copyright, 1]),
-    bottomRight: fields('right', [draftDate, 0]),
+    bottomLeft: fields('left', ['notes', 0], ['contact', 1], ['copyright', 1]),
+    bottomRight: fields('right', ['draftDate', 0]),
   };
 }
