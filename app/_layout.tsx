@@ -8,6 +8,8 @@ import { ToastHost } from '@/components/ui/layout/ToastHost';
 import { useStartUp } from '@/hooks/useStartUp';
 import { KeyboardProvider } from '@/platform/keyboard';
 import { AppearanceProvider } from '@/providers/AppearanceProvider';
+import { LibraryProvider } from '@/providers/LibraryProvider';
+import { SyncProvider } from '@/providers/SyncProvider';
 
 export default function RootLayout(): ReactElement | null {
   if (!useStartUp()) return null;
@@ -15,7 +17,11 @@ export default function RootLayout(): ReactElement | null {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <AppearanceProvider>
-          <ScreenStack />
+          <LibraryProvider>
+            <SyncProvider>
+              <ScreenStack />
+            </SyncProvider>
+          </LibraryProvider>
           <ToastHost />
         </AppearanceProvider>
       </KeyboardProvider>

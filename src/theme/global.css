@@ -6,3 +6,8 @@
   outline: 2px solid var(--accent);
   outline-offset: -2px;
 }
+
+/* A phone's multi-line field grows with its text, and so should a browser's. */
+textarea {
+  field-sizing: content;
+}

@@ -1,0 +1,14 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ProjectGate } from '@/components/project/ProjectGate';
+import { ScreenStack } from '@/components/ui/layout/ScreenStack';
+
+export default function ProjectLayout(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <ProjectGate key={id} projectId={id}>
+      <ScreenStack />
+    </ProjectGate>
+  );
+}

@@ -1,0 +1,52 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import SheetsGlyph from 'lucide-static/icons/book-user.svg';
+import CardsGlyph from 'lucide-static/icons/layout-grid.svg';
+import OutlineGlyph from 'lucide-static/icons/list-tree.svg';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/primitives/AppText';
+import { Icon } from '@/components/ui/primitives/Icon';
+import { Touchable } from '@/components/ui/primitives/Touchable';
+import { useProjectId } from '@/hooks/useProjectId';
+
+const TABS = [
+  { route: 'index', name: 'outline', glyph: OutlineGlyph },
+  { route: 'cards', name: 'cards', glyph: CardsGlyph },
+  { route: 'sheets', name: 'sheets', glyph: SheetsGlyph },
+] as const;
+
+export function ProjectTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const id = useProjectId();
+  return (
+    <View className="items-center border-t border-hairline bg-screen" style={{ paddingBottom: insets.bottom }}>
+      <View role="tablist" className="w-full max-w-[520px] flex-row">
+        {TABS.map(({ route, name, glyph }) => {
+          const isCurrent = state.routes[state.index].name === route;
+          return (
+            <Touchable
+              key={route}
+              role="tab"
+              aria-selected={isCurrent}
+              className="flex-1 items-center pb-1.5 pt-2.5"
+              onPress={() => navigation.navigate(route, { id })}
+            >
+              <Icon glyph={glyph} size={21} color={isCurrent ? 'accent' : 'muted'} />
+              <AppText
+                kind="chip"
+                color={isCurrent ? 'heading' : 'muted'}
+                lower
+                numberOfLines={1}
+                style={{ fontSize: 13 }}
+              >
+                {t(`tabs.${name}`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
