@@ -69,7 +69,7 @@ export async function paintPdf(pages: readonly Page[], options: PaintOptions): P
   });
   const faces = facesOn(pages);
   const files = await Promise.all(faces.map((face) => options.loadFont(face)));
-  const fonts = new Map(faces.map((face, index) => [face, embedFont(pdf, face, files[index])]));
+  const fonts = new Map(faces.map((face, index) => [face, embedFont(pdf, files[index])]));
   const bytes = toBytes(pdf);
   const drawImage: Parameters<typeof paintPage>[3] = (id, x, y, size) => {
     const image = options.images.get(id);

@@ -17,8 +17,8 @@ export interface PdfFont {
 }
 
 /** Embeds a font, and looks each character's glyph up once. pdfkit's own `text()` shapes every word, four times slower. */
-export function embedFont(pdf: PDFKit.PDFDocument, name: string, bytes: Uint8Array): PdfFont {
-  pdf.font(bytes as PDFKit.Mixins.PDFFontSource, name);
+export function embedFont(pdf: PDFKit.PDFDocument, bytes: Uint8Array): PdfFont {
+  pdf.font(bytes as PDFKit.Mixins.PDFFontSource);
   const embedded = (pdf as unknown as { _font: EmbeddedFont })._font;
   const codes: (string | undefined)[] = [];
 
