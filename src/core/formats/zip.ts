@@ -65,6 +65,8 @@ export async function openZip(bytes: Uint8Array): Promise<Package> {
 }
 
 const ALREADY_COMPRESSED = /\.(png|jpe?g)$/i;
+/** Without a JIT, the default level takes most of an export's time to save a tenth of its size. */
+const DEFLATE_LEVEL = 2;
 
 /** Text is stored as UTF-8. `pause` gets the progress of the zipping alone. */
 export function writeZip(
@@ -78,6 +80,7 @@ export function writeZip(
       date: env.now(),
       createFolders: false,
       compression: ALREADY_COMPRESSED.test(path) ? 'STORE' : 'DEFLATE',
+      compressionOptions: { level: DEFLATE_LEVEL },
     });
   }
   return new Promise((resolve, reject) => {

@@ -1,3 +1,4 @@
+import { eachInSlices } from '../eachInSlices';
 import type { ReadContext, ReadResult } from '../format';
 import { findPaths, MAIN_FILES, type Package } from '../package';
 import { readXmlFile } from '../packageXml';
@@ -15,7 +16,6 @@ type PartReader = (path: string) => Promise<XmlElement | undefined>;
 
 const PARSED = 0.55;
 const WALKED = 0.85;
-const BLOCKS_PER_PAUSE = 200;
 const RUNNING_TEXT = /^word\/(header|footer)\d*\.xml$/i;
 
 async function readNotes(part: PartReader): Promise<Map<string, Note>> {
@@ -56,11 +56,7 @@ export async function readDocx(files: Package, context: ReadContext): Promise<Re
 
   const collector = new TextCollector(notes);
   const reader = new BodyReader(parts, collector);
-  const blocks = childrenOf(body);
-  for (let index = 0; index < blocks.length; index++) {
-    if (index % BLOCKS_PER_PAUSE === 0) await during(pause, PARSED, WALKED)(index / blocks.length);
-    reader.read(blocks[index]);
-  }
+  await eachInSlices(childrenOf(body), during(pause, PARSED, WALKED), (block) => reader.read(block));
   // A comment outlives the tracked deletion that holds its reference.
   for (const [name, id] of [...parts.notes.keys()].map((key) => key.split(' '))) {
     if (name === 'commentReference') reader.readNote(name, id);

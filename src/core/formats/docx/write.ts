@@ -1,39 +1,41 @@
-import { Document, Footer, Header, Packer, Paragraph, type ISectionOptions } from 'docx';
+import { Document, Footer, Header, type Paragraph, type ISectionOptions } from 'docx';
 
 import { RUNNING_TEXT_INSET } from '../../pages/geometry';
 import type { PreparedExport, WriteContext } from '../format';
+import { during } from '../progress';
 import { isBlankLine } from '../richText/runningLines';
 import { layOut, type Section } from '../richText/sections';
 import { pageTwips, twips } from '../richText/wordStyles';
 import { xmlCharacters } from '../xml';
-import { foldSectionBreaks } from './sectionBreaks';
+import { writeZip } from '../zip';
+import { partsOf } from './packing';
 import { stylesOptions } from './writeFormats';
 import { blockParagraph, runningParagraph } from './writeParagraphs';
 
 const PARAGRAPHS_PER_PAUSE = 100;
-/** The share of the work that is done before the library packs the file. */
+/** The share of the work that is done before the file is zipped. */
 const BUILDING = 0.4;
 
 type RunningParts = Pick<ISectionOptions, 'headers' | 'footers'>;
 
 /** A section that names no header or footer has those of the one before it. */
-function runningParts({ design, opensBare }: Section, previous: Section | undefined): RunningParts {
+function runningParts({ design, firstPage }: Section, previous: Section | undefined): RunningParts {
   const parts = (part: 'header' | 'footer', Part: typeof Header | typeof Footer): ISectionOptions['headers'] => {
     const wasBlank = !previous || isBlankLine(previous.design[part]);
     if (design === previous?.design || (wasBlank && isBlankLine(design[part]))) return undefined;
     return {
       default: new Part({ children: [runningParagraph(design[part])] }),
-      first: opensBare ? new Part({ children: [new Paragraph({ style: design[part].style.id })] }) : undefined,
+      first: firstPage && new Part({ children: [runningParagraph(firstPage[part])] }),
     };
   };
   return { headers: parts('header', Header), footers: parts('footer', Footer) };
 }
 
-function sectionProperties({ design, opensBare, isPageOne }: Section): ISectionOptions['properties'] {
+function sectionProperties({ design, firstPage, isPageOne }: Section): ISectionOptions['properties'] {
   const { width, height, ...margins } = pageTwips(design.frame);
   return {
     type: 'nextPage',
-    titlePage: opensBare || undefined,
+    titlePage: firstPage && true,
     page: {
       size: { width, height },
       margin: { ...margins, header: twips(RUNNING_TEXT_INSET), footer: twips(RUNNING_TEXT_INSET) },
@@ -46,7 +48,7 @@ function sectionProperties({ design, opensBare, isPageOne }: Section): ISectionO
  * A manuscript for submission, and so without its comments. Each chapter is a section, since that is the only place
  * where every word processor keeps the room above a heading that opens a page.
  */
-export async function writeDocx(prepared: PreparedExport, { pause }: WriteContext): Promise<Uint8Array> {
+export async function writeDocx(prepared: PreparedExport, { env, pause }: WriteContext): Promise<Uint8Array> {
   const { project } = prepared;
   const layout = layOut(prepared);
   const total = layout.sections.reduce((sum, { blocks }) => sum + blocks.length, 0);
@@ -70,7 +72,6 @@ export async function writeDocx(prepared: PreparedExport, { pause }: WriteContex
     styles: stylesOptions(layout.styles, project.language),
     sections,
   });
-  foldSectionBreaks(file);
   await pause(BUILDING);
-  return Packer.pack(file, 'uint8array');
+  return writeZip(await partsOf(file), { env, pause: during(pause, BUILDING, 1) });
 }

@@ -1,5 +1,6 @@
 import { canonicalRuns, plainText, sliceRuns, type Run } from '../../model/paragraph';
 import type { ParagraphStyle } from '../../model/styles';
+import { eachInSlices } from '../eachInSlices';
 import type { ReadContext } from '../format';
 import { xmlCharacters } from '../xml';
 import type { SourceParagraph } from './source';
@@ -9,7 +10,6 @@ export interface CleanParagraph extends SourceParagraph {
   readonly text: string;
 }
 
-const PARAGRAPHS_PER_PAUSE = 500;
 const NEEDS_CLEANING = /[^\t\n -~\xa0-\xac\xae-\u02ff\u2010-\u2027]/;
 /** Soft hyphens, byte order marks and the stand-in for an attachment. */
 const INVISIBLE = /[\u00ad\ufeff\ufffc]/g;
@@ -41,9 +41,8 @@ export async function cleanParagraphs(
 ): Promise<CleanParagraph[]> {
   const cleaned: CleanParagraph[] = [];
   let startsPage = false;
-  for (let index = 0; index < source.length; index++) {
-    if (index % PARAGRAPHS_PER_PAUSE === PARAGRAPHS_PER_PAUSE - 1) await pause(index / source.length);
-    const paragraph = clean(source[index]);
+  await eachInSlices(source, pause, (raw) => {
+    const paragraph = clean(raw);
     startsPage ||= paragraph.startsPage === true;
     if (!startsPage) cleaned.push(paragraph);
     else if (paragraph.text !== '') {
@@ -51,7 +50,7 @@ export async function cleanParagraphs(
       cleaned.push({ ...paragraph, startsPage: cleaned.length > 0 });
       startsPage = false;
     }
-  }
+  });
   return cleaned;
 }
 

@@ -1,7 +1,9 @@
 import type { Findings } from '../importedProject';
 import type { CleanParagraph } from './cleanParagraphs';
 import type { SourceText } from './source';
-import { TITLE_STYLE_NAMES, type TitleField } from './titleStyles';
+import { TITLE_STYLE_NAMES } from './titleStyles';
+
+type TitleField = keyof typeof TITLE_STYLE_NAMES;
 
 const FIELDS_BY_STYLE = new Map(
   Object.entries(TITLE_STYLE_NAMES).map(([field, name]) => [name.toLowerCase(), field as TitleField]),
@@ -10,8 +12,7 @@ const FIELDS_BY_STYLE = new Map(
 const STOCK_AUTHOR =
   /^((microsoft office |windows )?user|admin(istrator)?|owner|author|un-?named|unknown|python-docx)$/i;
 const STOCK_TITLE = /^(word document|untitled( document)?|document ?\d*)$/i;
-/** The word count, which follows a tab on the first line of the contact details. */
-const WORD_COUNT = /\t[^\t\n]*\d[^\t\n]*(?=\n|$)/;
+const WORD_COUNT = /^(about|environ|unas) \d/;
 
 export interface TitleAndText extends Pick<Findings, 'title' | 'author' | 'titlePage'> {
   readonly paragraphs: readonly CleanParagraph[];
@@ -38,16 +39,23 @@ export function readTitle(source: SourceText, all: readonly CleanParagraph[]): T
     return { ...stated, title: title ?? stated.title, paragraphs: all };
   }
 
-  const { title = stated.title, byline = '', author: named, ...titlePage } = fields;
+  const { title = stated.title, byline = '', author: named, wordCount: _count, ...titlePage } = fields;
   const isSigned = stated.author !== '' && byline.endsWith(stated.author);
   const author = named ?? (isSigned || byline === '' ? stated.author : byline.replace(/^(by|par|por) /, ''));
-  const contact = (fields.contact ?? '').replace(WORD_COUNT, '').trim();
+  // The top corners share their lines: contact details, a tab, then the word count or the date.
+  const corners = (fields.contact ?? '').split('\n').map((line) => line.split('\t'));
+  const contact = corners
+    .map(([left]) => left)
+    .join('\n')
+    .trim();
+  const date = corners.map(([, ...right]) => right.join(' ')).filter((right) => !WORD_COUNT.test(right));
+  const draftDate = fields.draftDate ?? date.join('\n').trim();
   const credit = fields.credit ?? byline.slice(0, byline.length - author.length).trim();
   const [first, ...rest] = all.slice(count);
   return {
     title: title === stated.title.toUpperCase() ? stated.title : title,
     author,
-    titlePage: { ...titlePage, credit, contact: contact === author ? '' : contact },
+    titlePage: { ...titlePage, credit, draftDate, contact: contact === author ? '' : contact },
     paragraphs: first ? [{ ...first, startsPage: false }, ...rest] : [],
   };
 }

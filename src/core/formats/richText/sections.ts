@@ -1,15 +1,20 @@
 import isEqual from 'lodash/isEqual';
+import mapValues from 'lodash/mapValues';
 
-import type { Comment, Document } from '../../model/document';
+import type { Comment, Document, RunningText } from '../../model/document';
 import { living } from '../../model/lists';
+import type { Paragraph } from '../../model/paragraph';
 import { printedParagraphs, runsOn } from '../../model/printedFlow';
+import type { Project } from '../../model/project';
+import { sceneNumbers } from '../../model/sceneNumbers';
+import { NO_RUNNING_TEXT } from '../../model/templates';
 import { titleBlock, titlePlacement } from '../../model/titleBlock';
 import type { Frame } from '../../pages/geometry';
 import type { PreparedExport } from '../format';
 import { createTypesetter, withSceneNumber, type Block, type Typesetter } from './blocks';
 import { runningLine, type RunningLine } from './runningLines';
-import { proseTitleBlocks, scriptTitleBlocks } from './titleBlocks';
-import { inchTwips, linePt, plainStyle, twips, type WordStyle } from './wordStyles';
+import { titleBlocks } from './titleBlocks';
+import { linePt, plainStyle, twips, type WordStyle } from './wordStyles';
 
 /** What every page of a section shares. Neighbours that agree have the same object. */
 export interface PageDesign {
@@ -21,8 +26,8 @@ export interface PageDesign {
 /** A stretch of text that opens a new page: the title page, a chapter, a script. */
 export interface Section {
   readonly design: PageDesign;
-  /** Whether its first page goes without the header and footer. */
-  readonly opensBare: boolean;
+  /** Only where the first page differs from the others. */
+  readonly firstPage?: PageDesign;
   readonly isPageOne: boolean;
   /** Never empty. */
   readonly blocks: readonly Block[];
@@ -35,87 +40,103 @@ export interface WordLayout {
   readonly comments: ReadonlyMap<string, Comment>;
 }
 
-const NO_SLOTS = { left: '', center: '', right: '' };
-/** A script's page number ends a quarter of an inch inside the margin. */
-const SCRIPT_HEADER_INSET_IN = 0.25;
-
-function designOf({ project }: PreparedExport, setter: Typesetter, document: Partial<Document>): PageDesign {
-  const { frame, styles } = setter;
-  const inset = document.kind === 'screenplay' ? SCRIPT_HEADER_INSET_IN : 0;
-  const line = (name: string, text = NO_SLOTS): RunningLine =>
-    runningLine(text, project, plainStyle(name, styles[0], { right: inchTwips(inset) }), frame.width - inset * 72);
-  return { frame, header: line('Header', document.header), footer: line('Footer', document.footer) };
+/** Documents that run on from one another, under the first one's header. */
+interface Flow {
+  readonly document: Document;
+  readonly paragraphs: readonly Paragraph[];
 }
 
-function blocksOf(
-  { project }: PreparedExport,
+/** A script's page number ends this many points inside the margin. */
+const SCRIPT_INSET = 18;
+
+function designOf(
+  project: Project,
   setter: Typesetter,
-  document: Document,
-  nextScene: () => number,
-): Block[] {
-  return printedParagraphs(project, document).map((paragraph) => {
-    const block = setter.blockOf(paragraph);
-    if (paragraph.style !== 'scene-heading' || !project.exportOptions.sceneNumbers) return block;
-    const counted = String(nextScene());
-    return withSceneNumber(block, paragraph.sceneNumber ?? counted);
+  slots: Partial<Pick<Document, 'header' | 'footer'>>,
+): PageDesign {
+  const inset = project.kind === 'screenplay' ? SCRIPT_INSET : 0;
+  const line = (name: string, text: RunningText = NO_RUNNING_TEXT): RunningLine =>
+    runningLine(text, project, plainStyle(name, setter.styles[0], { right: twips(inset) }), setter.frame.width - inset);
+  return { frame: setter.frame, header: line('Header', slots.header), footer: line('Footer', slots.footer) };
+}
+
+const unnumbered = (text: RunningText): RunningText => mapValues(text, (slot) => (slot.includes('{page}') ? '' : slot));
+
+function flowsOf(project: Project): Flow[] {
+  const groups: Document[][] = [];
+  living(project.documents).forEach((document, index, all) => {
+    if (index > 0 && runsOn(project, all[index - 1], document)) groups[groups.length - 1].push(document);
+    else groups.push([document]);
   });
+  return groups
+    .map((group) => ({ document: group[0], paragraphs: group.flatMap((one) => printedParagraphs(project, one)) }))
+    .filter(({ paragraphs }, index) => index === 0 || paragraphs.length > 0);
 }
 
 /** A section's first block needs no page break, and no room above it unless it is a chapter's heading. */
-function opening(block: Block, before: number | undefined): Block {
-  const current = block.overrides?.before ?? block.style.format.before;
-  const overrides = before === undefined || before === current ? block.overrides : { ...block.overrides, before };
-  return { ...block, overrides, startsPage: false };
+function blocksOf(
+  project: Project,
+  setter: Typesetter,
+  { document, paragraphs }: Flow,
+  isUnderTitle: boolean,
+): Block[] {
+  const numbers = project.exportOptions.sceneNumbers ? sceneNumbers(paragraphs).reverse() : [];
+  const blocks = paragraphs.map((paragraph) => {
+    const number = paragraph.style === 'scene-heading' ? numbers.pop() : undefined;
+    return number === undefined ? setter.blockOf(paragraph) : withSceneNumber(setter.blockOf(paragraph), number);
+  });
+  const first = blocks[0] ?? { style: setter.styles[0], runs: [] };
+  const isChapter = first.startsPage && first.style.outlineLevel === 0 && project.kind === 'manuscript';
+  const own = first.overrides?.before ?? first.style.format.before;
+  const before = isUnderTitle ? twips(3 * linePt(setter.styles[0], document.kind)) : isChapter ? own : 0;
+  blocks[0] = {
+    ...first,
+    startsPage: false,
+    overrides: before === own ? first.overrides : { ...first.overrides, before },
+  };
+  return blocks;
 }
 
 /** Arranges an export as both RTF and DOCX have it: named styles, and sections of paragraphs. */
 export function layOut(prepared: PreparedExport): WordLayout {
   const { project } = prepared;
-  const documents = living(project.documents);
-  const setters = new Map<Document['kind'], Typesetter>();
-  const setterFor = (kind: Document['kind']): Typesetter =>
-    setters.get(kind) ?? setters.set(kind, createTypesetter(prepared, kind, project.kind === 'manuscript')).get(kind)!;
-  const storyKind = project.kind === 'screenplay' ? 'screenplay' : 'manuscript';
-  const story = setterFor(storyKind);
+  const isScript = project.kind === 'screenplay';
+  const story = createTypesetter(prepared, isScript ? 'screenplay' : 'manuscript', project.kind === 'manuscript');
+  const notes = createTypesetter(prepared, 'note', false);
   const placement = titlePlacement(project);
   const title = titleBlock(project, prepared.bookWordCount);
-  const titleBlocks =
-    storyKind === 'screenplay'
-      ? scriptTitleBlocks(title, story)
-      : proseTitleBlocks(title, story, placement === 'own-page');
+  const opening = placement === 'none' ? [] : titleBlocks(title, story, isScript, placement === 'own-page');
+  const bare = designOf(project, story, {});
 
-  const sections: (Section & { blocks: Block[] })[] = [];
-  if (placement === 'own-page') {
-    sections.push({ design: designOf(prepared, story, {}), opensBare: false, isPageOne: false, blocks: titleBlocks });
-  }
-  let scenes = 0;
-  documents.forEach((document, index) => {
-    const setter = setterFor(document.kind);
-    const blocks = blocksOf(prepared, setter, document, () => ++scenes);
-    const last = sections[sections.length - 1];
-    if (index > 0 && runsOn(project, documents[index - 1], document)) {
-      for (const block of blocks) last.blocks.push(block);
-      return;
-    }
-    if (index > 0 && blocks.length === 0) return;
-    const first = blocks[0] ?? { style: setter.styles[0], runs: [] };
-    const carriesTitle = index === 0 && placement === 'first-page';
-    const blankLine = twips(2 * linePt(setter.styles[0], document.kind));
-    const isChapter = first.startsPage && first.style.outlineLevel === 0 && project.kind === 'manuscript';
-    blocks[0] = opening(first, carriesTitle ? blankLine : isChapter ? undefined : 0);
-    const design = designOf(prepared, setter, document);
-    sections.push({
-      design: isEqual(design, last?.design) ? last.design : design,
-      opensBare: carriesTitle || (index === 0 && document.kind === 'screenplay'),
-      isPageOne: index === 0,
-      blocks: carriesTitle ? titleBlocks.concat(blocks) : blocks,
-    });
+  const flows = flowsOf(project);
+  const sections: Section[] = placement === 'own-page' ? [{ design: bare, isPageOne: false, blocks: opening }] : [];
+  flows.forEach((flow, index) => {
+    const { kind, header, footer } = flow.document;
+    const setter = kind === 'note' ? notes : story;
+    const isPageOne = index === 0;
+    const isUnderTitle = isPageOne && placement === 'first-page';
+    const blocks = blocksOf(project, setter, flow, isUnderTitle);
+    const design = designOf(project, setter, { header, footer });
+    const previous = sections[sections.length - 1]?.design;
+    const section = { design: isEqual(design, previous) ? previous : design, isPageOne, blocks };
+    if (isUnderTitle)
+      sections.push({ ...section, firstPage: designOf(project, setter, { footer }), blocks: opening.concat(blocks) });
+    else if (!isPageOne || kind !== 'screenplay') sections.push(section);
+    else sections.push({ ...section, firstPage: designOf(project, setter, mapValues({ header, footer }, unnumbered)) });
   });
+  if (sections.length === 0)
+    sections.push({ design: bare, isPageOne: true, blocks: [{ style: story.styles[0], runs: [] }] });
 
-  const styles = [...setters.values()]
-    .flatMap((setter) => setter.styles)
-    .concat(sections.slice(-1).flatMap(({ design }) => [design.header.style, design.footer.style]))
-    .concat(placement === 'none' ? [] : titleBlocks.map(({ style }) => style));
-  const comments = new Map(documents.flatMap((document) => document.comments).map((comment) => [comment.id, comment]));
-  return { styles, sections, comments };
+  const noteStyles = flows.some(({ document }) => document.kind === 'note') ? notes.styles : [];
+  return {
+    styles: [
+      ...story.styles,
+      ...noteStyles,
+      bare.header.style,
+      bare.footer.style,
+      ...opening.map(({ style }) => style),
+    ],
+    sections,
+    comments: new Map(project.documents.flatMap(({ comments }) => comments).map((comment) => [comment.id, comment])),
+  };
 }

@@ -1,78 +1,49 @@
-import type { Document } from '../../model/document';
-import type { Alignment } from '../../model/paragraph';
 import type { TitleBlock } from '../../model/titleBlock';
 import { SCRIPT_LINE } from '../../pages/geometry';
+import { SCRIPT_TITLE_LINE, titleLayout, type TitleField, type TitleLayout } from '../../pages/titleLayout';
 import type { Block, Typesetter } from './blocks';
-import { TITLE_STYLE_NAMES, type TitleField } from './titleStyles';
-import { linePt, plainStyle, SINGLE_LINE, twips, type BlockFormat } from './wordStyles';
+import { TITLE_STYLE_NAMES } from './titleStyles';
+import { linePt, plainStyle, twips, type BlockFormat } from './wordStyles';
 
-const SCRIPT_ROWS = { title: 18, credit: 22, author: 25, source: 30 } as const;
-const DOUBLE_SPACED = { alignment: 'center', line: 2 * SINGLE_LINE } as const;
+const linesOf = (fields: readonly TitleField[]): string[] => fields.flatMap(({ text }) => text.split('\n'));
 
-const countLines = (text: string): number => (text === '' ? 0 : text.split('\n').length);
+/** The lines that fields take, with the gaps between them. */
+const heightOf = (fields: readonly TitleField[]): number =>
+  linesOf(fields).length + fields.slice(1).reduce((sum, { gap }) => sum + gap, 0);
 
-/** Stacks fields down a page. Each goes at its height in points, or just below the one before it. */
-class TitleStack {
-  readonly blocks: Block[] = [];
-  readonly line: number;
-  private depth = 0;
-
-  constructor(
-    private readonly setter: Typesetter,
-    kind: Document['kind'],
-  ) {
-    this.line = linePt(setter.styles[0], kind);
-  }
-
-  add(field: TitleField, text: string, at: number, format: Partial<BlockFormat>, underline?: true): void {
-    if (text === '') return;
-    const before = Math.max(0, at - this.depth);
-    const style = plainStyle(TITLE_STYLE_NAMES[field], this.setter.styles[0], { ...format, before: twips(before) });
-    this.blocks.push({ style, runs: [{ text, ...(underline && { underline }) }] });
-    this.depth += before + (countLines(text) * this.line * style.format.line) / SINGLE_LINE;
-  }
-
-  /** A line is left spare, so that a word processor's rounding cannot push the last one to another page. */
-  addFoot(title: TitleBlock, fields: readonly (readonly [TitleField, Alignment])[]): void {
-    const lines = fields.reduce((sum, [field]) => sum + countLines(title[field]), 1);
-    const at = this.setter.frame.height - lines * this.line;
-    for (const [field, alignment] of fields) this.add(field, title[field], at, { alignment });
-  }
+/** The two top corners share their lines, parted by a tab. */
+function corners({ topLeft, topRight }: TitleLayout): TitleField[] {
+  const lines = linesOf(topLeft);
+  linesOf(topRight).forEach((line, index) => (lines[index] = `${lines[index] ?? ''}\t${line}`));
+  return lines.length > 0 ? [{ name: 'contact', text: lines.join('\n'), alignment: 'left', gap: 0 }] : [];
 }
 
-export function scriptTitleBlocks(title: TitleBlock, setter: Typesetter): Block[] {
-  const stack = new TitleStack(setter, 'screenplay');
-  const rowAt = (field: keyof typeof SCRIPT_ROWS): number => (SCRIPT_ROWS[field] - 1) * SCRIPT_LINE;
-  stack.add('title', title.title.toUpperCase(), rowAt('title'), { alignment: 'center' }, true);
-  for (const field of ['credit', 'author', 'source'] as const) {
-    stack.add(field, title[field], rowAt(field), { alignment: 'center' });
-  }
-  stack.addFoot(title, [
-    ['notes', 'center'],
-    ['draftDate', 'right'],
-    ['contact', 'left'],
-    ['copyright', 'left'],
-  ]);
-  return stack.blocks;
-}
+/** A title page, or the top of a short story's first page, with each field where the printed pages have it. */
+export function titleBlocks(title: TitleBlock, setter: Typesetter, isScript: boolean, hasOwnPage: boolean): Block[] {
+  const { frame, styles } = setter;
+  const layout = titleLayout(title, isScript);
+  const line = linePt(styles[0], isScript ? 'screenplay' : 'manuscript');
+  const blocks: Block[] = [];
+  let depth = 0;
 
-/** Contact details top left, the count top right, and the title and byline halfway down. */
-export function proseTitleBlocks(title: TitleBlock, setter: Typesetter, hasOwnPage: boolean): Block[] {
-  const { frame } = setter;
-  const stack = new TitleStack(setter, 'manuscript');
-  const corners = title.wordCount
-    ? title.contact.replace(/\n|$/, (end) => `\t${title.wordCount}${end}`)
-    : title.contact;
-  stack.add('contact', corners, 0, { tabs: [{ alignment: 'right', position: twips(frame.width) }] });
-  stack.add('title', title.title, frame.sheetHeight / 2 - frame.top, DOUBLE_SPACED);
-  stack.add('byline', title.byline, 0, DOUBLE_SPACED);
-  stack.add('source', title.source, 0, DOUBLE_SPACED);
-  if (hasOwnPage) {
-    stack.addFoot(title, [
-      ['notes', 'center'],
-      ['draftDate', 'right'],
-      ['copyright', 'left'],
-    ]);
+  /** The fields start `at` so many points down, or just below those before them. */
+  function stack(fields: readonly TitleField[], at: number, format?: Partial<BlockFormat>): void {
+    fields.forEach(({ name, text, alignment, underline, gap }, index) => {
+      const before = index === 0 ? Math.max(0, at - depth) : gap * line;
+      const style = plainStyle(TITLE_STYLE_NAMES[name], styles[0], { ...format, alignment, before: twips(before) });
+      blocks.push({ style, runs: [{ text, underline }] });
+      depth += before + text.split('\n').length * line;
+    });
   }
-  return stack.blocks;
+
+  const foot = [...layout.bottomRight, ...layout.bottomLeft];
+  // A script's margins differ, but its title is centred on the sheet.
+  const offCentre = twips(frame.sheetWidth - 2 * frame.left - frame.width);
+  stack(corners(layout), 0, { tabs: [{ alignment: 'right', position: twips(frame.width) }] });
+  if (!hasOwnPage) stack(foot, 0);
+  if (isScript) stack(layout.middle, (SCRIPT_TITLE_LINE - 1) * SCRIPT_LINE, { left: offCentre });
+  else stack(layout.middle, frame.sheetHeight / 2 - frame.top);
+  // A line is left spare, so that a word processor's rounding cannot push the last one to another page.
+  if (hasOwnPage) stack(foot, frame.height - (heightOf(foot) + 1) * line);
+  return blocks;
 }

@@ -1,9 +1,7 @@
 import type { TitleBlock } from '../../model/titleBlock';
 
-export type TitleField = Exclude<keyof TitleBlock, 'wordCount'>;
-
 /** Each field of a title page has a style of its own, by which the readers know it again. */
-export const TITLE_STYLE_NAMES: Readonly<Record<TitleField, string>> = {
+export const TITLE_STYLE_NAMES: Readonly<Record<keyof TitleBlock, string>> = {
   title: 'Title Page Title',
   byline: 'Title Page Byline',
   credit: 'Title Page Credit',
@@ -13,4 +11,5 @@ export const TITLE_STYLE_NAMES: Readonly<Record<TitleField, string>> = {
   contact: 'Title Page Contact',
   copyright: 'Title Page Copyright',
   notes: 'Title Page Notes',
+  wordCount: 'Title Page Count',
 };

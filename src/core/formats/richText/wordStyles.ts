@@ -67,6 +67,9 @@ const TAKEN_NAME = /^(normal|header|footer|title( page .*)?|body text|heading 1|
 export const twips = (points: number): number => Math.round(points * TWIPS_PER_POINT);
 export const inchTwips = (inches: number): number => Math.round(inches * TWIPS_PER_INCH);
 
+/** The red, green and blue of `#rrggbb`, from 0 to 255. */
+export const hexChannels = (color: string): number[] => [1, 3, 5].map((at) => parseInt(color.slice(at, at + 2), 16));
+
 /** The sheet's size and its four margins. */
 export function pageTwips(frame: Frame): Record<'width' | 'height' | 'top' | 'right' | 'bottom' | 'left', number> {
   return {

@@ -3,7 +3,7 @@ import { toHex } from '@exodus/bytes/hex.js';
 import { FONT_KEYS, type FontKey, type Run } from '../../model/paragraph';
 import type { Block, Picture } from '../richText/blocks';
 import type { RunningLine } from '../richText/runningLines';
-import { twips, WORD_FONTS, type BlockFormat, type WordStyle } from '../richText/wordStyles';
+import { hexChannels, twips, WORD_FONTS, type BlockFormat, type WordStyle } from '../richText/wordStyles';
 import { escapeRtf } from './escape';
 
 const FONT_ENTRIES: Readonly<Record<FontKey, string>> = {
@@ -69,7 +69,7 @@ export class RtfComposer {
   file(body: string): string {
     const fonts = FONT_KEYS.map((font, index) => `{\\f${index}${FONT_ENTRIES[font]};}`).join('');
     const colors = [...this.colors.keys()].map((color) => {
-      const [red, green, blue] = [1, 3, 5].map((at) => parseInt(color.slice(at, at + 2), 16));
+      const [red, green, blue] = hexChannels(color);
       return `\\red${red}\\green${green}\\blue${blue};`;
     });
     const styles = this.styles.map((style) => {

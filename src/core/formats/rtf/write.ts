@@ -23,18 +23,19 @@ function documentSettings({ title, author, language }: Project, frame: Frame): s
 }
 
 function sectionSettings(section: Section, previous: Section | undefined, composer: RtfComposer): string {
-  const { design, opensBare, isPageOne } = section;
+  const { design, firstPage, isPageOne } = section;
   const { width, height, left, right, top, bottom } = pageTwips(design.frame);
   const inset = twips(RUNNING_TEXT_INSET);
   const running = (['header', 'footer'] as const).map((part) => {
     // A section inherits what it does not name, so a blank one is named only to replace another.
     if (isBlankLine(design[part]) && (!previous || isBlankLine(previous.design[part]))) return '';
-    return `{\\${part}${composer.runningText(design[part])}}\n${opensBare ? `{\\${part}f\\pard\\plain\\par}\n` : ''}`;
+    const first = firstPage ? `{\\${part}f${composer.runningText(firstPage[part])}}\n` : '';
+    return `{\\${part}${composer.runningText(design[part])}}\n${first}`;
   });
   return (
     `${previous ? '\\sect' : ''}\\sectd\\sbkpage\\pgwsxn${width}\\pghsxn${height}` +
     `\\marglsxn${left}\\margrsxn${right}\\margtsxn${top}\\margbsxn${bottom}\\headery${inset}\\footery${inset}` +
-    `${opensBare ? '\\titlepg' : ''}${isPageOne ? '\\pgnrestart\\pgnstarts1' : ''}\n${running.join('')}`
+    `${firstPage ? '\\titlepg' : ''}${isPageOne ? '\\pgnrestart\\pgnstarts1' : ''}\n${running.join('')}`
   );
 }
 

@@ -64,9 +64,11 @@ export class ProjectBuilder {
 
   addNote(item: BinderItem): void {
     const paragraphs = prose(this.contentOf(item).paragraphs);
-    const id = paragraphs.length > 0 ? this.context.env.newId() : undefined;
+    const isOnlyTitle =
+      item.type === 'Text' && item.title !== '' && this.contentOf(item).synopsis === '' && !item.color;
+    const id = paragraphs.length > 0 || isOnlyTitle ? this.context.env.newId() : undefined;
     if (id) this.notes.push({ id, kind: 'note', title: item.title, ...this.withComments(paragraphs, [item]) });
-    this.addDetails(item, { documentId: id }, false);
+    this.addDetails(item, { documentId: id }, id === undefined && item.type === 'Text');
   }
 
   private addDetails(item: BinderItem, link: Pick<ImportedCard, 'documentId' | 'sceneId'>, needsCard: boolean): void {

@@ -1,20 +1,12 @@
 import { CARD_COLORS, type CardColor } from '../../model/card';
 import type { Environment } from '../../model/environment';
 import type { Language, Project } from '../../model/project';
+import { CARD_HEX } from '../cardColors';
+import { hexChannels } from '../richText/wordStyles';
 import { escapeXml, xmlTag } from '../xml';
 import type { Outline, OutlineItem } from './outline';
 import { XML_DECLARATION } from './writeItem';
 
-const LABEL_COLORS: Readonly<Record<CardColor, string>> = {
-  red: '0.9 0.3 0.3',
-  orange: '0.95 0.6 0.25',
-  yellow: '0.95 0.85 0.3',
-  green: '0.4 0.75 0.4',
-  teal: '0.25 0.75 0.75',
-  blue: '0.35 0.55 0.9',
-  purple: '0.65 0.45 0.85',
-  grey: '0.6 0.6 0.6',
-};
 const FOLDER_TITLES: Readonly<Record<Language, readonly [draft: string, research: string, trash: string]>> = {
   en: ['Draft', 'Research', 'Trash'],
   fr: ['Ébauche', 'Recherche', 'Corbeille'],
@@ -25,9 +17,14 @@ const NONE = -1;
 const text = (name: string, content: string | number): string => xmlTag(name, {}, escapeXml(String(content)));
 const lines = (tags: readonly string[]): string => (tags.length > 0 ? `\n${tags.join('\n')}\n` : '');
 
+const labelColor = (color: CardColor): string =>
+  hexChannels(CARD_HEX[color])
+    .map((channel) => (channel / 255).toFixed(3))
+    .join(' ');
+
 function settings({ colorNames }: Project): string[] {
   const labels = CARD_COLORS.map((color, ID) =>
-    xmlTag('Label', { ID, Color: LABEL_COLORS[color] }, escapeXml(colorNames[color] || color)),
+    xmlTag('Label', { ID, Color: labelColor(color) }, escapeXml(colorNames[color] || color)),
   );
   const noLabel = xmlTag('Label', { ID: NONE }, 'No Label');
   const statuses = xmlTag('StatusItems', {}, xmlTag('Status', { ID: NONE }, 'No Status'));

@@ -1,4 +1,5 @@
-import type { File, IXmlableObject } from 'docx';
+import { Packer, type File, type IXmlableObject } from 'docx';
+import type JSZip from 'jszip';
 
 const childrenIn = (node: IXmlableObject | undefined, name: string): IXmlableObject[] =>
   Array.isArray(node?.[name]) ? node[name] : [];
@@ -10,7 +11,7 @@ const propertiesOf = (paragraph: IXmlableObject | undefined): IXmlableObject[] =
  * The library ends each section with an empty paragraph, which makes a blank page after a chapter that fills its last.
  * This moves each section break into the paragraph before it, where Word itself puts it.
  */
-export function foldSectionBreaks(file: File): void {
+function foldSectionBreaks(file: File): void {
   const body = file.Document.View.Body;
   const prepare = body.prepForXml.bind(body);
   body.prepForXml = (context) => {
@@ -22,4 +23,15 @@ export function foldSectionBreaks(file: File): void {
     }
     return { 'w:body': kept };
   };
+}
+
+/**
+ * The files of the package, not yet zipped. The library's own zipping cannot pause, report progress or be cancelled,
+ * so this takes them from its compiler, which is private: the version is pinned.
+ */
+export function partsOf(file: File): Promise<(readonly [path: string, bytes: Uint8Array])[]> {
+  foldSectionBreaks(file);
+  const { compiler } = Packer as unknown as { compiler: { compile(file: File): JSZip } };
+  const entries = Object.values(compiler.compile(file).files).filter(({ dir }) => !dir);
+  return Promise.all(entries.map(async (entry) => [entry.name, await entry.async('uint8array')] as const));
 }
