@@ -10,10 +10,10 @@ const SEPARATOR = '\n\n';
 
 let writing: Promise<unknown> = Promise.resolve();
 
-/** The oldest first. */
-export async function readCrashLog(): Promise<string[]> {
+/** The latest entry first. */
+export async function readCrashLog(): Promise<string> {
   await writing;
-  return (await AsyncStorage.getItem(STORAGE_KEY))?.split(SEPARATOR) ?? [];
+  return (await AsyncStorage.getItem(STORAGE_KEY)) ?? '';
 }
 
 export async function clearCrashLog(): Promise<void> {
@@ -25,8 +25,8 @@ export async function clearCrashLog(): Promise<void> {
 export async function logCrash(error: unknown): Promise<void> {
   if (!settingsStore.getState().crashReports) return;
   const entry = describeCrash(error, new Date());
-  const append = async (entries: string[]): Promise<void> =>
-    AsyncStorage.setItem(STORAGE_KEY, [...entries, entry].slice(-MOST_ENTRIES).join(SEPARATOR));
+  const append = async (log: string): Promise<void> =>
+    AsyncStorage.setItem(STORAGE_KEY, [entry, ...log.split(SEPARATOR, MOST_ENTRIES - 1)].join(SEPARATOR).trim());
   // A log that cannot be written has nowhere to say so.
   writing = Promise.allSettled([readCrashLog().then(append)]);
   await writing;

@@ -1,8 +1,7 @@
 import type { Library } from '@/core/library/library';
 import { logCrash } from '@/platform/crashLog';
 
-/** After a crash: saves the open text and notes the error. Answers whether everything is saved. */
-export async function rescueText(library: Library, error: unknown): Promise<boolean> {
+/** After a crash: saves the open text and notes the error. It never rejects. */
+export async function rescueText(library: Library, error: unknown): Promise<void> {
   await Promise.all([library.flushUrgently(), logCrash(error)]);
-  return library.store.getState().unsaved.length === 0;
 }

@@ -14,8 +14,12 @@ import { ProjectUnavailable, reasonOf } from './unavailable';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-export function daysLeftInTrash(deletedAt: string, now: Date): number {
-  return Math.ceil(TRASH_DAYS - Math.max(now.getTime() - Date.parse(deletedAt), 0) / DAY_MS);
+type Trashable = Pick<StoredProject, 'deletedAt'>;
+
+export function daysLeftInTrash({ deletedAt }: Trashable, now: Date): number {
+  if (deletedAt === null) return Infinity;
+  const waited = Math.max(now.getTime() - Date.parse(deletedAt), 0);
+  return Math.max(Math.ceil(TRASH_DAYS - waited / DAY_MS), 0);
 }
 
 /** What is stored under an id. Throws `ProjectUnavailable` if something is, but cannot be read. */
@@ -70,7 +74,7 @@ export function purgeProject(
   context: Context,
   sessions: Sessions,
   id: string,
-  isDue?: (project: Pick<StoredProject, 'deletedAt'>) => boolean,
+  isDue?: (project: Trashable) => boolean,
 ): Promise<void> {
   return sessions.exclusively(id, async (session) => {
     const stored = await findStored(context, new ProjectFolder(context, id)).catch((error: unknown) => {
@@ -87,8 +91,7 @@ export function purgeProject(
 }
 
 export async function purgeExpired(context: Context, sessions: Sessions): Promise<void> {
-  const isDue = ({ deletedAt }: { deletedAt: string | null }): boolean =>
-    deletedAt !== null && daysLeftInTrash(deletedAt, context.env.now()) <= 0;
+  const isDue = (project: Trashable): boolean => daysLeftInTrash(project, context.env.now()) === 0;
   for (const { id } of context.store.getState().summaries.filter(isDue)) {
     await purgeProject(context, sessions, id, isDue).catch(context.onError);
   }

@@ -1,4 +1,87 @@
 import type { Translation } from '../../translation';
 import type { libraryStrings as english } from '../en/library';
 
-export const libraryStrings: Translation<typeof english> = {};
+export const libraryStrings: Translation<typeof english> = {
+  title: 'Biblioteca',
+  caption: 'Tus proyectos',
+  newProject: 'Nuevo proyecto',
+  import: 'Importar',
+  continue: 'Seguir escribiendo',
+  empty: 'Una página en blanco',
+  emptyHint: 'Empieza una novela o un guion, o importa uno que ya hayas comenzado.',
+  failed: 'No se puede leer la biblioteca',
+  failedHint: 'El almacenamiento de este dispositivo no respondió. No se ha cambiado nada.',
+  kinds: {
+    manuscript: 'Novela',
+    screenplay: 'Guion',
+    other: 'Otro',
+  },
+  duplicate: 'Duplicar',
+  copySuffix: '(copia)',
+  numberedCopySuffix: '(copia {{number}})',
+  deleteQuestion: '¿Eliminar «{{title}}»?',
+  deleteHint: 'Permanece {{days}} días en la papelera, desde donde puedes restaurarlo.',
+  deleted: '«{{title}}» está en la papelera.',
+  restored: '«{{title}}» ha vuelto a la biblioteca.',
+  unreadableProject: 'No se puede abrir un proyecto',
+  problems: {
+    failed: 'No se pudo guardar y no se ha cambiado nada.',
+    full: 'El almacenamiento está lleno y no se ha cambiado nada. Libera espacio y reinténtalo.',
+    elsewhere: 'Este proyecto está abierto en otra pestaña. Ciérralo allí primero.',
+  },
+  create: {
+    placeholder: '¿Cómo se titula?',
+    template: 'Plantilla',
+    submit: 'Crear proyecto',
+    hints: {
+      manuscript:
+        'Capítulos en serif de 12 pt a doble espacio, con tu apellido, el título y la página en el encabezado.',
+      screenplay: 'Courier Prime con los márgenes del sector. Tab e Intro cambian de elemento.',
+      other: 'Un documento sencillo, a un espacio y sin encabezado.',
+    },
+    firstTitle: {
+      screenplay: 'Guion',
+      other: 'Documento',
+    },
+  },
+  trash: {
+    title: 'Papelera',
+    hint: 'Los proyectos eliminados permanecen aquí {{days}} días.',
+    empty: 'La papelera está vacía',
+    daysLeft_one: 'queda {{count}} día',
+    daysLeft_other: 'quedan {{count}} días',
+    restore: 'Restaurar {{title}}',
+    purge: 'Eliminar para siempre',
+    purgeQuestion: '¿Eliminar «{{title}}» para siempre?',
+    purgeUnreadable: '¿Eliminar este proyecto para siempre?',
+    purgeHint: 'Se borran su texto y su historial. No se puede deshacer.',
+  },
+  notices: {
+    'save-failed': 'No se pudo guardar «{{title}}»',
+    'save-failedHint': 'Tu texto sigue aquí y Foolscap lo sigue intentando. Deja la aplicación abierta.',
+    'storage-full': 'No hay espacio para guardar «{{title}}»',
+    'storage-fullHint': 'Tu texto sigue aquí. Libera espacio en este dispositivo o expórtalo.',
+    recovered: 'No se puede leer el último guardado de «{{title}}»',
+    recoveredHint: 'Esta es la versión del {{time}}. No se sincroniza hasta que la aceptes.',
+    'unreadable-document': 'No se puede leer «{{title}}»',
+    'unreadable-documentHint':
+      'Su archivo está dañado y se ha dejado como está. Puede que una versión anterior esté intacta.',
+    accept: 'Aceptar esta versión',
+  },
+  crash: {
+    title: 'Algo ha fallado',
+    saved: 'Todo lo que has escrito está guardado.',
+    unsaved: 'Tus últimas palabras aún no están guardadas. Deja la aplicación abierta: Foolscap lo sigue intentando.',
+  },
+  history: {
+    title: 'Historial de versiones',
+    hint: 'Se guarda una versión por cada hora y día de escritura, y antes de cada borrado grande.',
+    current: 'Versión actual',
+    failed: 'No se puede leer el historial.',
+    unreadable: 'El archivo de esta versión está dañado. Prueba con otra.',
+    blank: 'Esta versión no tiene texto.',
+    image: '[Imagen]',
+    restore: 'Restaurar esta versión',
+    restored: 'Versión restaurada. El texto sustituido está en el historial.',
+  },
+};

@@ -1,4 +1,86 @@
 import type { Translation } from '../../translation';
 import type { libraryStrings as english } from '../en/library';
 
-export const libraryStrings: Translation<typeof english> = {};
+export const libraryStrings: Translation<typeof english> = {
+  title: 'Bibliothèque',
+  caption: 'Vos projets',
+  newProject: 'Nouveau projet',
+  import: 'Importer',
+  continue: 'Reprendre l’écriture',
+  empty: 'Une page blanche',
+  emptyHint: 'Commencez un roman ou un scénario, ou importez un texte déjà entamé.',
+  failed: 'Impossible de lire la bibliothèque',
+  failedHint: 'Le stockage de cet appareil n’a pas répondu. Rien n’a été modifié.',
+  kinds: {
+    manuscript: 'Roman',
+    screenplay: 'Scénario',
+    other: 'Autre',
+  },
+  duplicate: 'Dupliquer',
+  copySuffix: '(copie)',
+  numberedCopySuffix: '(copie {{number}})',
+  deleteQuestion: 'Supprimer « {{title}} » ?',
+  deleteHint: 'Il reste {{days}} jours dans la corbeille, d’où vous pourrez le restaurer.',
+  deleted: '« {{title}} » est dans la corbeille.',
+  restored: '« {{title}} » est de retour dans la bibliothèque.',
+  unreadableProject: 'Un projet ne peut pas être ouvert',
+  problems: {
+    failed: 'L’enregistrement a échoué et rien n’a été modifié.',
+    full: 'Le stockage est plein et rien n’a été modifié. Libérez de l’espace, puis réessayez.',
+    elsewhere: 'Ce projet est ouvert dans un autre onglet. Fermez-le d’abord là-bas.',
+  },
+  create: {
+    placeholder: 'Quel est son titre ?',
+    template: 'Modèle',
+    submit: 'Créer le projet',
+    hints: {
+      manuscript: 'Des chapitres en serif 12 pt à double interligne, avec votre nom, le titre et la page en en-tête.',
+      screenplay: 'Courier Prime, aux marges du métier. Tab et Entrée passent d’un élément à l’autre.',
+      other: 'Un document simple, à interligne simple et sans en-tête.',
+    },
+    firstTitle: {
+      screenplay: 'Scénario',
+      other: 'Document',
+    },
+  },
+  trash: {
+    title: 'Corbeille',
+    hint: 'Les projets supprimés restent ici {{days}} jours.',
+    empty: 'La corbeille est vide',
+    daysLeft_one: 'encore {{count}} jour',
+    daysLeft_other: 'encore {{count}} jours',
+    restore: 'Restaurer {{title}}',
+    purge: 'Supprimer définitivement',
+    purgeQuestion: 'Supprimer définitivement « {{title}} » ?',
+    purgeUnreadable: 'Supprimer définitivement ce projet ?',
+    purgeHint: 'Son texte et son historique sont effacés. Cette action est irréversible.',
+  },
+  notices: {
+    'save-failed': '« {{title}} » n’a pas pu être enregistré',
+    'save-failedHint': 'Votre texte est toujours là et Foolscap réessaie. Laissez l’application ouverte.',
+    'storage-full': 'Plus de place pour enregistrer « {{title}} »',
+    'storage-fullHint': 'Votre texte est toujours là. Libérez de l’espace sur cet appareil, ou exportez-le.',
+    recovered: 'Le dernier enregistrement de « {{title}} » est illisible',
+    recoveredHint: 'Voici la version du {{time}}. Elle ne se synchronise qu’une fois acceptée.',
+    'unreadable-document': '« {{title}} » est illisible',
+    'unreadable-documentHint':
+      'Son fichier est endommagé et a été laissé tel quel. Une version antérieure est peut-être intacte.',
+    accept: 'Accepter cette version',
+  },
+  crash: {
+    title: 'Une erreur est survenue',
+    saved: 'Tout ce que vous avez écrit est enregistré.',
+    unsaved: 'Vos derniers mots ne sont pas encore enregistrés. Laissez l’application ouverte : Foolscap réessaie.',
+  },
+  history: {
+    title: 'Historique des versions',
+    hint: 'Une version est gardée par heure et par jour d’écriture, et avant toute grande suppression.',
+    current: 'Version actuelle',
+    failed: 'L’historique est illisible.',
+    unreadable: 'Le fichier de cette version est endommagé. Essayez-en une autre.',
+    blank: 'Cette version ne contient aucun texte.',
+    image: '[Image]',
+    restore: 'Restaurer cette version',
+    restored: 'Version restaurée. Le texte remplacé est dans l’historique.',
+  },
+};

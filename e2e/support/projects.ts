@@ -1,0 +1,23 @@
+import { expect, type Page } from '@playwright/test';
+
+/** Loads the library unless it is showing, creates a project, and waits until its editor has the caret. */
+export async function createProject(page: Page, title: string, template: 'Manuscript' | 'Screenplay' | 'Blank') {
+  if (new URL(page.url()).pathname !== '/') await page.goto('/');
+  await page.getByRole('button', { name: 'New project' }).click();
+  await page.getByRole('textbox', { name: 'Title' }).fill(title);
+  await page.getByRole('combobox', { name: 'Template' }).selectOption({ label: template });
+  await page.getByRole('button', { name: 'Create project' }).click();
+  await expect(page.locator('.ProseMirror')).toBeFocused();
+  const [, , projectId, , documentId] = new URL(page.url()).pathname.split('/');
+  return { projectId, documentId };
+}
+
+/** A project's card in the library, with its badge and its menu. */
+export function projectCard(page: Page, title: string) {
+  return page.getByTestId('project').filter({ has: page.getByText(title, { exact: true }), visible: true });
+}
+
+/** Opens a project's outline from the library. */
+export async function openProject(page: Page, title: string) {
+  await projectCard(page, title).getByText(title, { exact: true }).click();
+}

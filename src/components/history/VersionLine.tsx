@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
+
+import { AppText } from '@/components/ui/primitives/AppText';
+import type { Paragraph } from '@/core/model/paragraph';
+import { printedRuns } from '@/core/model/printed';
+import { effectiveStyle, type StyleSheet } from '@/core/model/styles';
+
+/** An inch of a page's indent, as a share of the sheet's width. */
+const PERCENT_PER_INCH = 14;
+const indent = (inches: number): `${number}%` => `${Math.min(Math.max(inches, 0) * PERCENT_PER_INCH, 35)}%`;
+
+/** One paragraph of an earlier version, in enough of its shape to be recognised. Its text can be copied. */
+export function VersionLine({ paragraph, sheet }: { paragraph: Paragraph; sheet: StyleSheet }): ReactElement {
+  const { t } = useTranslation('library');
+  const style = effectiveStyle(sheet, paragraph);
+  const runs = paragraph.imageId ? [{ text: t('history.image') }] : printedRuns(paragraph, style.allCaps);
+  return (
+    <AppText
+      selectable
+      style={{
+        paddingTop: style.spaceBeforeLines > 0 || style.lineSpacing > 1 ? 12 : 0,
+        marginLeft: indent(style.leftIndentIn),
+        marginRight: indent(style.rightIndentIn / 2),
+        textAlign: style.alignment,
+      }}
+    >
+      {runs.map((run, index) => (
+        <Text
+          key={index}
+          style={[
+            (run.bold || style.bold) && { fontWeight: 'bold' },
+            (run.italic || style.italic) && { fontStyle: 'italic' },
+            (run.underline || style.underline) && { textDecorationLine: 'underline' },
+          ]}
+        >
+          {run.text}
+        </Text>
+      ))}
+    </AppText>
+  );
+}

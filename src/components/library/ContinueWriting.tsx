@@ -1,0 +1,44 @@
+import { useRouter } from 'expo-router';
+import ArrowGlyph from 'lucide-static/icons/arrow-right.svg';
+import PenGlyph from 'lucide-static/icons/pen-line.svg';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
+
+import { AppText } from '@/components/ui/primitives/AppText';
+import { Icon } from '@/components/ui/primitives/Icon';
+import { Touchable } from '@/components/ui/primitives/Touchable';
+import { useWritingMemory } from '@/components/writing/writingMemory';
+import { routes } from '@/constants/routes';
+import type { ProjectSummary } from '@/core/library/library';
+
+/** One tap back to the last document. The editor puts the caret where it was. */
+export function ContinueWriting({ projects }: { projects: readonly ProjectSummary[] }): ReactElement | null {
+  const { t } = useTranslation('library');
+  const router = useRouter();
+  const last = useWritingMemory(
+    useShallow(({ places }) => {
+      for (const { projectId, documentId } of places) {
+        const project = projects.find(({ id }) => id === projectId);
+        if (project) return { title: project.title, route: routes.write(projectId, documentId) };
+      }
+      return undefined;
+    }),
+  );
+  if (!last) return null;
+  return (
+    <Touchable
+      className="flex-row items-center gap-2.5 rounded-2xl bg-wash px-4 py-2"
+      onPress={() => router.navigate(last.route, { withAnchor: true })}
+    >
+      <Icon glyph={PenGlyph} size={18} color="accent" />
+      <AppText kind="button" color="accent" lower className="shrink-0">
+        {t('continue')}
+      </AppText>
+      <AppText color="soft" numberOfLines={1} className="min-w-0 flex-1 text-right">
+        {last.title}
+      </AppText>
+      <Icon glyph={ArrowGlyph} size={16} color="accent" />
+    </Touchable>
+  );
+}

@@ -1,0 +1,54 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { storageProblem } from '@/components/storage/storageProblem';
+import { showToast, type Toast } from '@/components/ui/layout/toasts';
+import { copyTitle } from '@/core/library/copyTitle';
+import type { ProjectSummary } from '@/core/library/library';
+import type { Project } from '@/core/model/project';
+import { useLibrary } from '@/hooks/useLibrary';
+import { appEnvironment } from '@/platform/environment';
+
+/** What the library and the trash do to whole projects. Each reports its own failure. */
+export interface LibraryActions {
+  rename(project: ProjectSummary, title: string): void;
+  duplicate(project: ProjectSummary): void;
+  moveToTrash(project: ProjectSummary): void;
+  restore(project: ProjectSummary): void;
+  purge(projectId: string): void;
+}
+
+function report(work: Promise<void>, done?: Toast): void {
+  work.then(
+    () => done && showToast(done),
+    (error: unknown) => showToast({ message: storageProblem(error) }),
+  );
+}
+
+export function useLibraryActions(): LibraryActions {
+  const { t } = useTranslation(['library', 'common']);
+  const library = useLibrary();
+
+  return useMemo(() => {
+    const set = (id: string, fields: Partial<Project>): Promise<void> =>
+      library.commit(id, (project) => ({ ...project, ...fields }));
+    const restore = ({ id, title }: ProjectSummary): void =>
+      report(set(id, { deletedAt: null }), { message: t('restored', { title }) });
+    const suffixFor = (number: number): string => (number > 1 ? t('numberedCopySuffix', { number }) : t('copySuffix'));
+
+    return {
+      restore,
+      rename: ({ id }, title) => report(set(id, { title })),
+      duplicate({ id, title }) {
+        const taken = library.store.getState().summaries.map((other) => other.title);
+        report(library.duplicate(id, copyTitle(title, taken, suffixFor)));
+      },
+      moveToTrash: (project) =>
+        report(set(project.id, { deletedAt: appEnvironment.now().toISOString() }), {
+          message: t('deleted', { title: project.title }),
+          action: { label: t('common:undo'), onPress: () => restore(project) },
+        }),
+      purge: (id) => report(library.purge(id)),
+    };
+  }, [library, t]);
+}

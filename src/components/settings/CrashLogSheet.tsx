@@ -1,0 +1,52 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { showToast } from '@/components/ui/layout/toasts';
+import { AppText } from '@/components/ui/primitives/AppText';
+import { ClosingButton } from '@/components/ui/sheets/ClosingButton';
+import { Sheet } from '@/components/ui/sheets/Sheet';
+import { clearCrashLog, readCrashLog } from '@/platform/crashLog';
+import { deliver } from '@/platform/share';
+
+/** Shows the whole log, so that the writer knows what they would be sharing. */
+export function CrashLogSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation('settings');
+  const [log, setLog] = useState<string | null>();
+
+  useEffect(() => void readCrashLog().then(setLog, () => setLog(null)), []);
+
+  const report = (work: Promise<unknown>): void => void work.catch(() => showToast({ message: t('crashLogFailed') }));
+  const share = (text: string): void =>
+    report(
+      deliver({
+        stem: 'foolscap-crash-log',
+        extension: 'txt',
+        mime: 'text/plain',
+        bytes: new TextEncoder().encode(text),
+      }),
+    );
+
+  return (
+    <Sheet title={t('crashLog')} onClose={onClose}>
+      {log ? (
+        <>
+          <View className="flex-row flex-wrap gap-3">
+            <ClosingButton
+              className="grow"
+              look="outlined"
+              label={t('clear')}
+              onClosed={() => report(clearCrashLog())}
+            />
+            <ClosingButton className="grow" label={t('share')} onClosed={() => share(log)} />
+          </View>
+          <AppText selectable kind="detail" color="soft">
+            {log}
+          </AppText>
+        </>
+      ) : (
+        log !== undefined && <AppText color="soft">{t(log === null ? 'crashLogFailed' : 'crashLogEmpty')}</AppText>
+      )}
+    </Sheet>
+  );
+}
