@@ -15,6 +15,8 @@ const settingsSchema = z.object({
   theme: z.enum(['dark', 'light', 'device']).catch('dark'),
   /** The size of reflowed text in the editor, as a multiple of the usual one. */
   textScale: z.number().positive().catch(1),
+  /** The projects whose export has already asked for an author's name. */
+  askedForAuthor: z.array(z.string()).catch([]),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,0 +1,45 @@
+import noop from 'lodash/noop';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLibrary } from '@/hooks/useLibrary';
+import { changeSettings, useSettings } from '@/hooks/useSettings';
+
+import { AuthorSheet } from './AuthorSheet';
+import { DestinationBar } from './DestinationBar';
+import { makeExport, type ExportRequest } from './makeExport';
+import { useOutput, type OutputDestination } from './useOutput';
+
+/** The foot of the Export screen. The first export of a project with no author asks for one. */
+export function ExportDestinations({ project, format, documentIds }: ExportRequest): ReactElement {
+  const library = useLibrary();
+  const output = useOutput();
+  const { bottom } = useSafeAreaInsets();
+  const askedForAuthor = useSettings((settings) => settings.askedForAuthor);
+  const [waiting, setWaiting] = useState<OutputDestination>();
+
+  const send = (destination: OutputDestination): void =>
+    output.send(async (pause) => {
+      // The library reports a failed save itself, and an export is then the way to rescue the text.
+      await library.flush().catch(noop);
+      const latest = await library.open(project.id);
+      return makeExport(library, { project: latest, format, documentIds }, pause);
+    }, destination);
+
+  const pick = (destination: OutputDestination): void => {
+    const wantsName = project.kind !== 'other' && format !== 'foolscap' && !project.exportOptions.anonymous;
+    if (!wantsName || project.author.trim() !== '' || askedForAuthor.includes(project.id)) return send(destination);
+    changeSettings({ askedForAuthor: [...askedForAuthor, project.id] });
+    return setWaiting(destination);
+  };
+
+  return (
+    <View className="border-t border-hairline px-[18px] pt-3" style={{ paddingBottom: bottom + 12 }}>
+      <DestinationBar output={output} canPrint={format === 'pdf'} disabled={documentIds.length === 0} onPick={pick} />
+      {waiting && (
+        <AuthorSheet author={project.author} onAnswered={() => send(waiting)} onClose={() => setWaiting(undefined)} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Row } from '@/components/ui/layout/Row';
+import { SectionHeading } from '@/components/ui/layout/SectionHeading';
+import { ChoiceChips } from '@/components/ui/pickers/ChoiceChips';
+import { ToggleRow } from '@/components/ui/pickers/ToggleRow';
+import type { FormatId } from '@/core/formats/table';
+import type { FontKey } from '@/core/model/paragraph';
+import type { ExportOptions, Project } from '@/core/model/project';
+import { PAPERS, type Paper, type StyleSheet } from '@/core/model/styles';
+import { useChangeProject } from '@/hooks/useChangeProject';
+
+import { TitlePageSheet } from './TitlePageSheet';
+
+const WITH_PAGES: readonly FormatId[] = ['pdf', 'docx', 'rtf', 'fdx'];
+const WITH_NOTES: readonly FormatId[] = ['fountain', 'fdx', 'scrivener', 'foolscap'];
+const WHOLE_PROJECTS: readonly FormatId[] = ['scrivener', 'foolscap'];
+const MANUSCRIPT_FONTS = ['tinos', 'courier-prime'] as const;
+
+/** The switches that matter to the format. The project remembers them. */
+export function ExportSwitches({ project, format }: { project: Project; format: FormatId }): ReactElement {
+  const { t } = useTranslation('export');
+  const change = useChangeProject();
+  const [isEditingTitlePage, setEditingTitlePage] = useState(false);
+  const { kind, exportOptions: options, styleSheet } = project;
+  const hasPages = WITH_PAGES.includes(format);
+  const hasFront = !WHOLE_PROJECTS.includes(format);
+
+  const toggle = (key: keyof ExportOptions, disabled = false): ReactElement => (
+    <ToggleRow
+      label={t(`options.${key}`)}
+      detail={key === 'titlePage' ? undefined : t(`options.${key}Hint`)}
+      on={options[key] && !disabled}
+      disabled={disabled}
+      onChange={(on) => change((now) => ({ ...now, exportOptions: { ...now.exportOptions, [key]: on } }))}
+    />
+  );
+  const restyle = (fields: Partial<StyleSheet>): void =>
+    change((now) => ({ ...now, styleSheet: { ...now.styleSheet, ...fields } }));
+  const setPaper = (paper: Paper): void => restyle({ page: { ...styleSheet.page, paper } });
+  const bodyFont = styleSheet.styles[0].font;
+  const setFont = (font: FontKey): void =>
+    restyle({ styles: styleSheet.styles.map((style) => (style.font === bodyFont ? { ...style, font } : style)) });
+
+  return (
+    <View className="gap-3">
+      <SectionHeading title={t('options.title')} />
+      <View>
+        {hasFront && toggle('titlePage', kind === 'manuscript' && options.shortStory)}
+        {hasFront && <Row label={t('options.editTitlePage')} onPress={() => setEditingTitlePage(true)} />}
+        {hasPages && kind === 'manuscript' && toggle('shortStory')}
+        {hasFront && kind === 'screenplay' && toggle('sceneNumbers')}
+        {toggle('anonymous')}
+        {WITH_NOTES.includes(format) && toggle('includeNotes', options.anonymous)}
+      </View>
+      {hasPages && (
+        <View className="flex-row flex-wrap gap-x-6 gap-y-3">
+          <ChoiceChips
+            label={t('options.paper')}
+            value={styleSheet.page.paper}
+            options={PAPERS.map((value) => ({ value, label: t(`options.${value}`) }))}
+            onChange={setPaper}
+          />
+          {kind === 'manuscript' && (
+            <ChoiceChips<FontKey>
+              label={t('options.typeface')}
+              value={bodyFont}
+              options={MANUSCRIPT_FONTS.map((value) => ({ value, label: t(`options.${value}`) }))}
+              onChange={setFont}
+            />
+          )}
+        </View>
+      )}
+      {isEditingTitlePage && <TitlePageSheet project={project} onClose={() => setEditingTitlePage(false)} />}
+    </View>
+  );
+}

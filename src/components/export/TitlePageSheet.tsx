@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TextField } from '@/components/ui/primitives/TextField';
+import { ClosingButton } from '@/components/ui/sheets/ClosingButton';
+import { Sheet } from '@/components/ui/sheets/Sheet';
+import type { Project, TitlePage } from '@/core/model/project';
+import { titleBlock } from '@/core/model/titleBlock';
+import { useChangeProject } from '@/hooks/useChangeProject';
+
+const AFTER_AUTHOR = ['contact', 'source', 'draftDate', 'copyright', 'notes'] as const;
+
+/** Saves as the writer types. */
+export function TitlePageSheet({ project, onClose }: { project: Project; onClose: () => void }): ReactElement {
+  const { t } = useTranslation(['export', 'common']);
+  const change = useChangeProject();
+  const usual = titleBlock(project, 0);
+
+  const field = (key: keyof TitlePage): ReactElement => (
+    <TextField
+      key={key}
+      multiline
+      style={key !== 'contact' && { minHeight: 48 }}
+      label={t(`titlePage.${key}`)}
+      value={project.titlePage[key]}
+      placeholder={usual[key]}
+      onChangeText={(text) =>
+        change((now) => ({ ...now, titlePage: { ...now.titlePage, [key]: text } }), { typing: true })
+      }
+    />
+  );
+
+  return (
+    <Sheet title={t('options.titlePage')} onClose={onClose}>
+      {field('title')}
+      {field('credit')}
+      <TextField
+        label={t('titlePage.author')}
+        value={project.author}
+        autoCapitalize="words"
+        onChangeText={(author) => change((now) => ({ ...now, author }), { typing: true })}
+      />
+      {AFTER_AUTHOR.map(field)}
+      <ClosingButton label={t('common:done')} />
+    </Sheet>
+  );
+}

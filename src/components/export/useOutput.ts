@@ -1,0 +1,77 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/ui/layout/toasts';
+import { FORMATS } from '@/core/formats/table';
+import { stage } from '@/core/pages/pace';
+import type { Page, PaintOptions, Pause } from '@/core/pages/page';
+import { loadFont } from '@/platform/fonts';
+import { fileNameOf, type Destination, type OutgoingFile } from '@/platform/outgoing';
+import { createPause } from '@/platform/pause';
+import { makePdf, printPages } from '@/platform/print';
+import { deliver } from '@/platform/share';
+
+export type OutputDestination = Destination | 'print';
+
+/** Pages on their way to a PDF or a printer. */
+export interface OutgoingPages extends Omit<PaintOptions, 'loadFont' | 'pause'> {
+  readonly stem: string;
+  readonly pages: readonly Page[];
+}
+
+export interface Output {
+  readonly state: { readonly progress: number } | { readonly failure: string } | undefined;
+  /** Only pages can be printed. */
+  send(make: (pause: Pause) => Promise<OutgoingFile | OutgoingPages>, destination: OutputDestination): void;
+  /** Cancels the work, or dismisses its failure. */
+  stop(): void;
+}
+
+const MAKING_SHARE = 0.6;
+
+/** Makes a file and sends it on, with progress and a way to cancel. */
+export function useOutput(): Output {
+  const { t } = useTranslation('export');
+  const [state, setState] = useState<Output['state']>();
+  const running = useRef<AbortController>(undefined);
+  useEffect(() => () => running.current?.abort(), []);
+
+  async function handOver(file: OutgoingFile, destination: Destination): Promise<void> {
+    const delivery = await deliver(file, destination);
+    if (delivery === 'handed-over' || delivery === 'cancelled') return;
+    showToast({ message: t(`deliveries.${delivery}`, { name: fileNameOf(file) }) });
+  }
+
+  async function run(...[make, destination, signal]: [...Parameters<Output['send']>, AbortSignal]): Promise<void> {
+    const pause = createPause((progress) => setState({ progress }), signal);
+    const made = await make(stage(pause, 0, MAKING_SHARE));
+    await pause(MAKING_SHARE);
+    if (!('pages' in made)) return handOver(made, destination as Destination);
+
+    const options = { ...made, loadFont, pause: stage(pause, MAKING_SHARE, 1) };
+    if (destination === 'print') return printPages(made.pages, options);
+    const bytes = await makePdf(made.pages, options);
+    await pause(1);
+    if (bytes) return handOver({ stem: made.stem, extension: 'pdf', mime: FORMATS.pdf.mimeType, bytes }, destination);
+    showToast({ message: t('deliveries.through-print') });
+    return printPages(made.pages, options);
+  }
+
+  const stop = (): void => {
+    running.current?.abort();
+    setState(undefined);
+  };
+
+  const send: Output['send'] = (make, destination) => {
+    running.current?.abort();
+    const { signal } = (running.current = new AbortController());
+    const end = (outcome?: Output['state']): void => void (signal.aborted || setState(outcome));
+    setState({ progress: 0 });
+    run(make, destination, signal).then(
+      () => end(),
+      (error: Error) => end({ failure: error.message }),
+    );
+  };
+
+  return { state, send, stop };
+}
