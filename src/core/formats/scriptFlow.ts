@@ -1,10 +1,11 @@
-import type { Comment } from '../model/document';
+import type { Comment, Document } from '../model/document';
 import { styleSheetFor } from '../model/documents';
 import { isPrinted } from '../model/elements';
 import type { Paragraph } from '../model/paragraph';
 import { chapterHeading } from '../model/printed';
 import { runsOn } from '../model/printedFlow';
 import type { Project } from '../model/project';
+import { sceneNumbers } from '../model/sceneNumbers';
 import { effectiveStyle, type ParagraphStyle } from '../model/styles';
 
 export interface FlowItem {
@@ -22,13 +23,22 @@ export interface ScriptFlow {
   readonly unanchored: readonly Comment[];
 }
 
-export const isSpoken = (role: string): boolean => role === 'dialogue' || role === 'parenthetical';
+/** The documents, with a number on every scene heading if the export asks for that. */
+export function numberedDocuments({ documents, exportOptions }: Project): readonly Document[] {
+  if (!exportOptions.sceneNumbers) return documents;
+  const numbers = sceneNumbers(documents.flatMap(({ paragraphs }) => paragraphs)).reverse();
+  const numbered = (paragraph: Paragraph): Paragraph =>
+    paragraph.style === 'scene-heading' && isPrinted(paragraph)
+      ? { ...paragraph, sceneNumber: numbers.pop() }
+      : paragraph;
+  return documents.map((document) => ({ ...document, paragraphs: document.paragraphs.map(numbered) }));
+}
 
 /** The chosen documents as one script, unprinted text included, for the formats that hold nothing but a script. */
 export function scriptFlow(project: Project): ScriptFlow {
   const items: FlowItem[] = [];
   const unanchored: Comment[] = [];
-  for (const [place, document] of project.documents.entries()) {
+  for (const [place, document] of numberedDocuments(project).entries()) {
     const heading = chapterHeading(document);
     const paragraphs = (heading ? [heading] : []).concat(document.paragraphs.filter(({ imageId }) => !imageId));
     const opener = paragraphs.findIndex(isPrinted);

@@ -71,6 +71,7 @@ const TABLE = {
     uti: 'public.zip-archive',
     kinds: PROJECT_KINDS,
     loadReader: async () => (await import('./scrivener/read')).readScrivener,
+    loadWriter: async () => (await import('./scrivener/write')).writeScrivener,
   },
   foolscap: {
     extension: 'foolscap',

@@ -1,17 +1,15 @@
 import type { Alignment, FontKey } from '../../model/paragraph';
-import type { PageSetup, Paper } from '../../model/styles';
+import { PAPER_SIZES, type PageSetup, type Paper } from '../../model/styles';
+import { POINTS_PER_INCH } from '../../pages/geometry';
 
-export const POINTS_PER_LINE = 12;
-export const POINTS_PER_INCH = 72;
-
-export const PAPER_INCHES: Readonly<Record<Paper, { width: number; height: number }>> = {
-  letter: { width: 8.5, height: 11 },
-  a4: { width: 8.27, height: 11.69 },
-};
+export function paperInches(paper: Paper): { width: number; height: number } {
+  const { width, height } = PAPER_SIZES[paper];
+  return { width: width / POINTS_PER_INCH, height: height / POINTS_PER_INCH };
+}
 
 /** A script's right margin is measured on Letter whatever its paper, so that its lines do not change. */
 export function rightMarginOf({ rightIn }: PageSetup): number {
-  return PAPER_INCHES.letter.width - rightIn;
+  return paperInches('letter').width - rightIn;
 }
 
 export const ALIGNMENT_NAMES: Readonly<Record<Alignment, string>> = { left: 'Left', center: 'Center', right: 'Right' };

@@ -2,8 +2,9 @@ import clamp from 'lodash/clamp';
 
 import { ALIGNMENTS, type FontKey } from '../../model/paragraph';
 import type { PageSetup, ParagraphStyle } from '../../model/styles';
+import { SCRIPT_LINE } from '../../pages/geometry';
 import type { XmlElement } from '../xml';
-import { ALIGNMENT_NAMES, PAPER_INCHES, POINTS_PER_LINE, rightMarginOf, roundInches } from './elements';
+import { ALIGNMENT_NAMES, paperInches, rightMarginOf, roundInches } from './elements';
 
 const NARROWEST_COLUMN_IN = 0.5;
 
@@ -33,18 +34,18 @@ function edgesOf(element: XmlElement | undefined, width: number, left: number, r
 
 /** The layout that a `ParagraphSpec` or a `Paragraph` gives, over the one that it inherits. */
 export function layoutOf(element: XmlElement | undefined, base: Layout, page: PageSetup): Layout {
-  const { width } = PAPER_INCHES[page.paper];
+  const { width } = paperInches(page.paper);
   const rightMargin = rightMarginOf(page);
   const [left, right] = edgesOf(element, width, page.leftIn + base.leftIndentIn, rightMargin - base.rightIndentIn);
   const alignment = element?.attributes.Alignment;
-  const spaceBefore = numberOf(element, 'SpaceBefore', 0, 40 * POINTS_PER_LINE);
+  const spaceBefore = numberOf(element, 'SpaceBefore', 0, 40 * SCRIPT_LINE);
   const firstLine = numberOf(element, 'FirstIndent', -left, right - left - NARROWEST_COLUMN_IN);
   return {
     alignment: alignment ? (ALIGNMENTS.find((key) => ALIGNMENT_NAMES[key] === alignment) ?? 'left') : base.alignment,
     leftIndentIn: roundInches(left - page.leftIn),
     rightIndentIn: roundInches(rightMargin - right),
     firstLineIndentIn: roundInches(firstLine ?? base.firstLineIndentIn),
-    spaceBeforeLines: spaceBefore === undefined ? base.spaceBeforeLines : Math.round(spaceBefore / POINTS_PER_LINE),
+    spaceBeforeLines: spaceBefore === undefined ? base.spaceBeforeLines : Math.round(spaceBefore / SCRIPT_LINE),
     pageBreakBefore: flagOf(element, 'StartsNewPage') ?? base.pageBreakBefore,
   };
 }

@@ -1,8 +1,9 @@
 import { oneLine, shorten } from '../../cards/shorten';
 import { NAME_LIMIT } from '../../model/names';
 import type { Continuations, PageSetup, ParagraphStyle, StyleSheet } from '../../model/styles';
+import { POINTS_PER_INCH } from '../../pages/geometry';
 import { childOf, childrenOf, type XmlElement } from '../xml';
-import { PAPER_INCHES, POINTS_PER_INCH, UNPRINTED_NOTE_TYPES } from './elements';
+import { paperInches, UNPRINTED_NOTE_TYPES } from './elements';
 import { flagOf, layoutOf, letteringOf, numberOf } from './readAttributes';
 
 /** The file's elements as styles. */
@@ -23,7 +24,7 @@ const OUTLINE_LEVEL = /^outline \d$/;
 
 function pageOf(root: XmlElement, standard: PageSetup): PageSetup {
   const layout = childOf(root, 'PageLayout');
-  const height = numberOf(childOf(layout, 'PageSize'), 'Height', 0, 100) ?? PAPER_INCHES.letter.height;
+  const height = numberOf(childOf(layout, 'PageSize'), 'Height', 0, 100) ?? paperInches('letter').height;
   const margin = (name: string): number => (numberOf(layout, name, 0, 3 * POINTS_PER_INCH) ?? 72) / POINTS_PER_INCH;
   // The file has no side margins, only each element's indents: the leftmost of the main ones is the margin.
   const leftIn = childrenOf(root, 'ElementSettings')
@@ -31,7 +32,7 @@ function pageOf(root: XmlElement, standard: PageSetup): PageSetup {
     .map((element) => numberOf(childOf(element, 'ParagraphSpec'), 'LeftIndent', 0.5, standard.leftIn))
     .reduce<number>((least, left = least) => Math.min(least, left), standard.leftIn);
   return {
-    paper: Math.abs(height - PAPER_INCHES.a4.height) < 0.2 ? 'a4' : 'letter',
+    paper: Math.abs(height - paperInches('a4').height) < 0.2 ? 'a4' : 'letter',
     topIn: margin('TopMargin'),
     bottomIn: margin('BottomMargin'),
     leftIn,

@@ -5,9 +5,10 @@ import { printedRuns } from '../../model/printed';
 import { findStyle, type ParagraphStyle, type StyleSheet } from '../../model/styles';
 import { titlePlacement } from '../../model/titleBlock';
 import { CARD_HEX } from '../cardColors';
+import { isSpoken, scriptRole } from '../../pages/roles';
 import { eachInSlices } from '../eachInSlices';
 import type { PreparedExport, WriteContext } from '../format';
-import { isSpoken, scriptFlow, type FlowItem } from '../scriptFlow';
+import { scriptFlow, type FlowItem } from '../scriptFlow';
 import { xmlTag } from '../xml';
 import { UNPRINTED_NOTE_TYPES } from './elements';
 import {
@@ -70,7 +71,7 @@ function withDualDialogue(written: readonly { item: FlowItem; tag: string }[]): 
     const isCue = item.role === 'character';
     const pairsUp = isCue && item.paragraph.dual && last?.speeches === 1;
     if (pairsUp) last.speeches++;
-    if (pairsUp || (last?.speeches && (isSpoken(item.role) || item.role === 'lyrics'))) last.tags.push(tag);
+    if (pairsUp || (last?.speeches && isSpoken(scriptRole(item.style)))) last.tags.push(tag);
     else groups.push({ tags: [tag], speeches: isCue ? 1 : 0 });
   }
   return groups.flatMap(({ tags, speeches }) =>

@@ -1,6 +1,7 @@
 import type { PageSetup } from '../../model/styles';
+import { SCRIPT_LINE } from '../../pages/geometry';
 import { escapeXml, xmlTag } from '../xml';
-import { ALIGNMENT_NAMES, FONT_NAMES, POINTS_PER_LINE, rightMarginOf } from './elements';
+import { ALIGNMENT_NAMES, FONT_NAMES, rightMarginOf } from './elements';
 import type { Layout, Lettering } from './readAttributes';
 
 type Attributes = Record<string, string | number | undefined>;
@@ -13,7 +14,7 @@ export function layoutAttributes(layout: Layout, page: PageSetup): Attributes {
     FirstIndent: layout.firstLineIndentIn.toFixed(2),
     LeftIndent: (page.leftIn + layout.leftIndentIn).toFixed(2),
     RightIndent: (rightMarginOf(page) - layout.rightIndentIn).toFixed(2),
-    SpaceBefore: Math.round(layout.spaceBeforeLines * POINTS_PER_LINE),
+    SpaceBefore: Math.round(layout.spaceBeforeLines * SCRIPT_LINE),
     StartsNewPage: yesNo(layout.pageBreakBefore),
   };
 }

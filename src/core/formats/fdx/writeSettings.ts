@@ -4,8 +4,10 @@ import { fillSlot } from '../../model/printed';
 import type { Project } from '../../model/project';
 import { findStyle, type ParagraphStyle, type StyleSheet } from '../../model/styles';
 import { titleBlock } from '../../model/titleBlock';
+import { SCRIPT_TITLE_LINE, titleLayout } from '../../pages/titleLayout';
+import { POINTS_PER_INCH } from '../../pages/geometry';
 import { xmlTag } from '../xml';
-import { ALIGNMENT_NAMES, PAPER_INCHES, POINTS_PER_INCH, UNPRINTED_NOTE_TYPES } from './elements';
+import { ALIGNMENT_NAMES, paperInches, UNPRINTED_NOTE_TYPES } from './elements';
 import { block, layoutAttributes, letteringAttributes, plainParagraphs, textTag, yesNo } from './writeAttributes';
 
 /** Final Draft breaks pages by these six and General, so the other elements name the nearest. */
@@ -45,7 +47,7 @@ function runningText(name: string, slots: RunningText, project: Project): string
 export function settings(project: Project): string[] {
   const { styles, page, continuations } = project.styleSheet;
   const [{ header, footer }] = project.documents;
-  const { width, height } = PAPER_INCHES[page.paper];
+  const { width, height } = paperInches(page.paper);
   const marksBreaks = yesNo(continuations.atPageBreaks);
   const visibility = { HeaderVisible: yesNo(isShown(header)), FooterVisible: yesNo(isShown(footer)) };
   const margins = {
@@ -77,7 +79,8 @@ export function settings(project: Project): string[] {
 
 /** Final Draft's title page is free layout, so blank lines put each part on its row. */
 export function titlePage(project: Project): string {
-  const { title, credit, author, source, notes, draftDate, contact, copyright } = titleBlock(project, 0);
+  const fields = titleBlock(project, 0);
+  const { notes, draftDate, contact, copyright } = fields;
   const rows: string[] = [];
   const place = (text: string, row: number, alignment: Alignment): void => {
     if (text === '') return;
@@ -91,10 +94,9 @@ export function titlePage(project: Project): string {
     rows.push(...plainParagraphs(gap + text, attributes));
   };
   const footRows = [notes, draftDate, contact, copyright].filter(Boolean).join('\n\n').split('\n').length;
-  place(title, 18, 'center');
-  place(credit, 22, 'center');
-  place(author, 25, 'center');
-  place(source, 30, 'center');
+  for (const { name, gap } of titleLayout(fields, true).middle) {
+    place(fields[name], name === 'title' ? SCRIPT_TITLE_LINE : rows.length + gap + 1, 'center');
+  }
   const footRow = TITLE_PAGE_ROWS - footRows;
   place(notes, footRow, 'center');
   place(draftDate, footRow, 'right');

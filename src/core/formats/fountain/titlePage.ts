@@ -51,7 +51,7 @@ export function readTitlePage(lines: readonly Line[]): FoundTitlePage | undefine
   if (!isTitleBlock(block.map(({ text }) => text))) return undefined;
 
   const values: Partial<Record<TitleField, string[]>> = {};
-  let field: TitleField = 'notes';
+  let field = 'notes' as TitleField;
   for (const line of block) {
     const isIndented = line !== block[0] && /^(?:\t| {2})/.test(line.raw);
     const [, key, rest] = (isIndented ? null : KEY.exec(line.text)) ?? [];

@@ -3,9 +3,10 @@ import { plainText, type Run } from '../../model/paragraph';
 import { printedRuns } from '../../model/printed';
 import type { Project } from '../../model/project';
 import { titlePlacement } from '../../model/titleBlock';
+import { isSpoken, scriptRole } from '../../pages/roles';
 import { eachInSlices } from '../eachInSlices';
 import type { PreparedExport, WriteContext } from '../format';
-import { isSpoken, scriptFlow, type FlowItem } from '../scriptFlow';
+import { scriptFlow, type FlowItem } from '../scriptFlow';
 import { TITLE_KEYS } from './titlePage';
 import { action, centred, cue, dialogue, heading, transition } from './writeElements';
 import { boneyardMarkup, escapeText, markedLines, noteMarkup, type MarkedLine } from './writeInline';
@@ -53,7 +54,7 @@ function unprinted(item: FlowItem): string[] {
 const hasWords = ({ paragraph }: FlowItem): boolean =>
   paragraph.runs.some((run) => !run.omitted && /\S/.test(run.text));
 const isVerseOpening = ({ role, style }: FlowItem): boolean => role === 'lyrics' && style.spaceBeforeLines > 0;
-const carriesOn = (item: FlowItem): boolean => isSpoken(item.role) || (item.role === 'lyrics' && !isVerseOpening(item));
+const carriesOn = (item: FlowItem): boolean => isSpoken(scriptRole(item.style)) && !isVerseOpening(item);
 
 /** For each item, whether the next printed words belong to a speech that is under way. */
 function speechAhead(items: readonly FlowItem[]): boolean[] {

@@ -8,6 +8,7 @@ import { effectiveStyle, type ParagraphStyle } from '../../model/styles';
 import { titleBlock, titlePlacement } from '../../model/titleBlock';
 import { eachInSlices } from '../eachInSlices';
 import type { PreparedExport, WriteContext } from '../format';
+import { numberedDocuments } from '../scriptFlow';
 
 const COLUMNS_PER_INCH = 10;
 const SCRIPT_COLUMNS = 60;
@@ -55,13 +56,14 @@ function paragraphText(project: Project, document: Document, paragraph: Paragrap
   const style = effectiveStyle(styleSheetFor(project, document), paragraph);
   const text = plainText({ runs: printedRuns(paragraph, style.allCaps) });
   if (document.kind !== 'screenplay') return text && (opensDocument ? '\n\n\n' : '\n\n') + text;
-  return (style.spaceBeforeLines > 0 || opensDocument ? '\n\n' : '\n') + scriptText(text, style);
+  const number = project.exportOptions.sceneNumbers && paragraph.sceneNumber ? `${paragraph.sceneNumber}  ` : '';
+  return (style.spaceBeforeLines > 0 || opensDocument ? '\n\n' : '\n') + scriptText(number + text, style);
 }
 
 /** Prose has a line a paragraph. A script is laid out with spaces, which is all that tells its elements apart. */
 export async function writeText(prepared: PreparedExport, { pause }: WriteContext): Promise<Uint8Array> {
   const { project } = prepared;
-  const flow = project.documents.flatMap((document) =>
+  const flow = numberedDocuments(project).flatMap((document) =>
     printedParagraphs(project, document).map((paragraph, index) => ({ document, paragraph, index })),
   );
   const parts = [titleText(prepared)];

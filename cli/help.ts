@@ -1,0 +1,32 @@
+import { FORMAT_IDS, FORMATS } from '@/core/formats/table';
+
+import { DEFAULT_PORT } from './options';
+
+export const OUTPUT_EXTENSIONS = FORMAT_IDS.map((id) => `.${FORMATS[id].extension}`).join(', ');
+
+export const HELP = `Foolscap: plan, draft and submit novels and screenplays.
+
+Usage:
+  foolscap [--port N] [--no-open]    Run the app in your browser
+  foolscap convert IN OUT [options]  Convert a file
+
+The app:
+  --port N             The port on this computer (${DEFAULT_PORT}). The browser keeps a
+                       separate library for each port.
+  --no-open            Do not open the browser
+
+Converting:
+  IN is told by its content, and may be a Scrivener folder.
+  OUT is told by its extension: ${OUTPUT_EXTENSIONS},
+  or .scriv for a folder.
+
+  --title TEXT         Replace the title
+  --author TEXT        Replace the author
+  --title-page         Add a title page
+  --no-title-page      Leave the title page out
+  --paper letter|a4    The paper size
+  --anonymous          Remove the author's name, contact details and notes
+  --scene-numbers      Print scene numbers
+
+  -h, --help           Show this help
+  -v, --version        Show the version`;

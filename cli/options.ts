@@ -1,0 +1,84 @@
+import { parseArgs } from 'node:util';
+
+import { nameProblem, NAME_LIMIT } from '@/core/model/names';
+import { PAPERS, type Paper } from '@/core/model/styles';
+
+/** Fixed, because a browser keeps the library by address: another port is another, empty, library. */
+export const DEFAULT_PORT = 4747;
+
+export interface ConvertOptions {
+  readonly input: string;
+  readonly output: string;
+  readonly title?: string;
+  readonly author?: string;
+  readonly titlePage?: boolean;
+  readonly paper?: Paper;
+  readonly anonymous?: boolean;
+  readonly sceneNumbers?: boolean;
+}
+
+export type Command =
+  | { readonly name: 'help' | 'version' }
+  | { readonly name: 'serve'; readonly port: number; readonly opensBrowser: boolean }
+  | ({ readonly name: 'convert' } & ConvertOptions);
+
+/** The command was typed wrongly. */
+export class UsageError extends Error {}
+
+const FLAG = { type: 'boolean' } as const;
+const VALUE = { type: 'string' } as const;
+const COMMON = { help: { ...FLAG, short: 'h' }, version: { ...FLAG, short: 'v' } } as const;
+const SERVE = { ...COMMON, port: VALUE, 'no-open': FLAG };
+const CONVERT = {
+  ...COMMON,
+  title: VALUE,
+  author: VALUE,
+  paper: VALUE,
+  'title-page': FLAG,
+  'no-title-page': FLAG,
+  anonymous: FLAG,
+  'scene-numbers': FLAG,
+};
+
+function parse<Options extends typeof COMMON>(args: string[], options: Options) {
+  try {
+    return parseArgs({ args, options, allowPositionals: true });
+  } catch (error) {
+    throw new UsageError((error as Error).message.split(/\.\s/)[0].replace(/\.?$/, '.'));
+  }
+}
+
+function convertCommand(args: string[]): Command {
+  const { values, positionals } = parse(args, CONVERT);
+  if (values.help || values.version) return { name: values.help ? 'help' : 'version' };
+  if (positionals.length !== 2) throw new UsageError('convert takes two files: IN and OUT.');
+  const paper = PAPERS.find((name) => name === values.paper?.toLowerCase());
+  if (values.paper !== undefined && !paper) throw new UsageError(`--paper is ${PAPERS.join(' or ')}.`);
+  if (values['title-page'] && values['no-title-page']) {
+    throw new UsageError('--title-page and --no-title-page contradict each other.');
+  }
+  if (values.title !== undefined && nameProblem(values.title)) {
+    throw new UsageError(`--title takes 1 to ${NAME_LIMIT} characters.`);
+  }
+  return {
+    name: 'convert',
+    input: positionals[0],
+    output: positionals[1],
+    title: values.title?.trim(),
+    author: values.author?.trim(),
+    titlePage: values['no-title-page'] ? false : values['title-page'],
+    paper,
+    anonymous: values.anonymous,
+    sceneNumbers: values['scene-numbers'],
+  };
+}
+
+export function parseCommand(args: string[]): Command {
+  if (args[0] === 'convert') return convertCommand(args.slice(1));
+  const { values, positionals } = parse(args, SERVE);
+  if (values.help || values.version) return { name: values.help ? 'help' : 'version' };
+  if (positionals.length > 0) throw new UsageError(`There is no command "${positionals[0]}".`);
+  const port = values.port ?? String(DEFAULT_PORT);
+  if (!/^\d+$/.test(port) || Number(port) > 65535) throw new UsageError('--port is a number from 0 to 65535.');
+  return { name: 'serve', port: Number(port), opensBrowser: !values['no-open'] };
+}
