@@ -1,0 +1,50 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/primitives/AppText';
+import type { FileRead } from '@/core/formats/readFile';
+import { storyDocuments } from '@/core/model/documents';
+import { living } from '@/core/model/lists';
+import { notesOf } from '@/core/model/notes';
+import { scenesOf } from '@/core/model/scenes';
+import { countProjectWords } from '@/core/model/wordCount';
+
+import { OpeningLines } from './OpeningLines';
+
+/** What a file turned out to hold, and what of it will be simplified. */
+export const FileSummary = memo(function FileSummary({ read }: { read: FileRead }): ReactElement {
+  const { t } = useTranslation(['import', 'common']);
+  const { project, format, simplified } = read;
+  const story = storyDocuments(project);
+  const counts = [
+    ['scenes', story.flatMap(({ paragraphs }) => scenesOf(paragraphs)).length],
+    ['documents', story.length > 1 ? story.length : 0],
+    ['notes', notesOf(project).length],
+    ['cards', living(project.cards).length],
+    ['comments', story.flatMap(({ comments }) => comments).length],
+  ] as const;
+  const facts = [
+    t('common:words', { count: countProjectWords(project) }),
+    ...counts.filter(([, count]) => count > 0).map(([key, count]) => t(key, { count })),
+  ];
+  return (
+    <>
+      <View>
+        <AppText kind="strong">{`${t(`formats.${format}`)} · ${t(`kinds.${project.kind}`)}`}</AppText>
+        <AppText color="soft">{facts.join(' · ')}</AppText>
+      </View>
+      <OpeningLines project={project} />
+      {simplified.length > 0 && (
+        <View className="gap-1">
+          <AppText kind="caption">{t('willBeSimplified')}</AppText>
+          {simplified.map((one) => (
+            <AppText key={one} color="soft">
+              {t(`simplified.${one}`)}
+            </AppText>
+          ))}
+        </View>
+      )}
+    </>
+  );
+});

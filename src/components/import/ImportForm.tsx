@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SelectField } from '@/components/ui/pickers/SelectField';
+import { AppText } from '@/components/ui/primitives/AppText';
+import { Button } from '@/components/ui/primitives/Button';
+import { Notice } from '@/components/ui/primitives/Notice';
+import { TextField } from '@/components/ui/primitives/TextField';
+import { freshCopy } from '@/core/formats/freshCopy';
+import { joiningOf, mergeImport } from '@/core/formats/mergeImport';
+import { living } from '@/core/model/lists';
+import { NAME_LIMIT, nameProblem } from '@/core/model/names';
+import { withoutConflicts, type ProjectBundle } from '@/core/model/project';
+import { useLibrary } from '@/hooks/useLibrary';
+import { useLibraryState } from '@/hooks/useLibraryState';
+import { useSettings } from '@/hooks/useSettings';
+import { appEnvironment } from '@/platform/environment';
+
+const NEW_PROJECT = 'new';
+
+interface Props {
+  bundle: ProjectBundle;
+  /** The project that is offered first. */
+  into: string | undefined;
+  onImported: (projectId: string, title: string) => void;
+}
+
+/** Where an import goes. It is saved whole or not at all. */
+export function ImportForm({ bundle, into = NEW_PROJECT, onImported }: Props): ReactElement {
+  const { t } = useTranslation(['import', 'common']);
+  const library = useLibrary();
+  const projects = living(useLibraryState((state) => state.summaries));
+  const authorName = useSettings((settings) => settings.authorName);
+  const [title, setTitle] = useState(bundle.project.title);
+  const [choice, setChoice] = useState(into);
+  const [status, setStatus] = useState<'ready' | 'saving' | 'failed'>('ready');
+  const target = projects.find(({ id }) => id === choice);
+  const problem = target ? undefined : nameProblem(title);
+
+  const save = async (): Promise<string> => {
+    if (target) {
+      const { project, images } = freshCopy(appEnvironment, bundle);
+      await library.commit(target.id, (own) => mergeImport(own, project), images);
+      return target.id;
+    }
+    const author = bundle.project.author || authorName;
+    const project = { ...withoutConflicts(bundle.project), id: appEnvironment.newId(), title: title.trim(), author };
+    await library.add({ project, images: bundle.images });
+    return project.id;
+  };
+  const submit = (): void => {
+    if (problem || status === 'saving') return;
+    setStatus('saving');
+    save().then(
+      (projectId) => onImported(projectId, target ? bundle.project.title : title.trim()),
+      () => setStatus('failed'),
+    );
+  };
+
+  const options = projects.map(({ id, title: label }) => ({ value: id, label }));
+  return (
+    <>
+      {projects.length > 0 && (
+        <SelectField
+          label={t('destination')}
+          value={target?.id ?? NEW_PROJECT}
+          options={[{ value: NEW_PROJECT, label: t('newProject') }, ...options]}
+          onChange={setChoice}
+        />
+      )}
+      {target ? (
+        <AppText color="soft">{t(joiningOf(bundle.project.kind, target.kind))}</AppText>
+      ) : (
+        <TextField
+          label={t('common:title')}
+          value={title}
+          limit={NAME_LIMIT}
+          error={problem && t('common:titleRequired')}
+          returnKeyType="done"
+          onChangeText={setTitle}
+          onSubmitEditing={submit}
+        />
+      )}
+      {status === 'failed' && <Notice isError message={t('saveFailed')} detail={t('saveFailedDetail')} />}
+      <Button label={t(status === 'saving' ? 'saving' : 'confirm')} disabled={status === 'saving'} onPress={submit} />
+    </>
+  );
+}

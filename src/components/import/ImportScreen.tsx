@@ -1,0 +1,55 @@
+import { useNavigation, useRouter } from 'expo-router';
+import uniqueId from 'lodash/uniqueId';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/ui/layout/Screen';
+import { showToast } from '@/components/ui/layout/toasts';
+import { TopBar } from '@/components/ui/layout/TopBar';
+import { routes } from '@/constants/routes';
+import { memoizeByIdentity } from '@/core/model/memoize';
+import { useGoBack } from '@/hooks/useGoBack';
+import type { IncomingFile } from '@/platform/incoming';
+
+import { FileReview } from './FileReview';
+import { ImportSources } from './ImportSources';
+import { useFileQueue } from './useFileQueue';
+
+const keyOf = memoizeByIdentity((_file: IncomingFile) => uniqueId());
+
+export function ImportScreen({ into }: { into?: string }): ReactElement {
+  const { t } = useTranslation('import');
+  const router = useRouter();
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const { files, replace, finish } = useFileQueue();
+  // Several files picked together, such as chapters, mostly belong in one project.
+  const [lastTarget, setLastTarget] = useState<string>();
+  const [file, ...waiting] = files;
+
+  const imported = (projectId: string, title: string): void => {
+    showToast({ message: t('imported', { title }) });
+    if (waiting.length > 0) {
+      setLastTarget(projectId);
+      finish(file);
+    } else if (navigation.isFocused()) router.dismissTo(routes.outline(projectId));
+  };
+  return (
+    <Screen>
+      <TopBar onBack={goBack} />
+      {file ? (
+        <FileReview
+          key={keyOf(file)}
+          file={file}
+          waiting={waiting.length}
+          into={lastTarget ?? into}
+          onPick={replace}
+          onSkip={() => finish(file)}
+          onImported={imported}
+        />
+      ) : (
+        <ImportSources onPick={replace} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { useEffect, useState } from 'react';
+
+import type { FileContext, FileRead } from '@/core/formats/readFile';
+import { UnreadableFile, type UnreadableCause } from '@/core/formats/unreadable';
+import { useLanguage } from '@/hooks/useLanguage';
+import { appEnvironment } from '@/platform/environment';
+import type { IncomingFile } from '@/platform/incoming';
+import { createPause } from '@/platform/pause';
+
+export type Reading =
+  | { readonly status: 'reading'; readonly progress: number }
+  | { readonly status: 'read'; readonly result: FileRead }
+  | { readonly status: 'failed'; readonly cause: UnreadableCause | 'unreachable' };
+
+async function read(file: IncomingFile, name: string, context: FileContext): Promise<FileRead> {
+  try {
+    const [content, { readFile, readFolder }] = await Promise.all([file.open(), import('@/core/formats/readFile')]);
+    return await ('bytes' in content
+      ? readFile(content.bytes, name, context)
+      : readFolder(content.entries, name, context));
+  } finally {
+    // A copy that cannot be removed must not cost the writer the import.
+    void Promise.allSettled([Promise.resolve().then(file.discard)]);
+  }
+}
+
+/** Reads a file once, in slices, and stops if the screen lets go of it. */
+export function useReading(file: IncomingFile, name: string): Reading {
+  const [reading, setReading] = useState<Reading>({ status: 'reading', progress: 0 });
+  const [request] = useState({ file, name, language: useLanguage() });
+  useEffect(() => {
+    const work = new AbortController();
+    const pause = createPause((progress) => setReading({ status: 'reading', progress }), work.signal);
+    const settle = (outcome: Reading): void => void (work.signal.aborted || setReading(outcome));
+    read(request.file, request.name, { env: appEnvironment, language: request.language, pause }).then(
+      (result) => settle({ status: 'read', result }),
+      (error) => settle({ status: 'failed', cause: error instanceof UnreadableFile ? error.reason : 'unreachable' }),
+    );
+    return () => work.abort();
+  }, [request]);
+  return reading;
+}

@@ -1,0 +1,22 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory } from 'expo-file-system';
+
+import { wasCancelled } from './cancelled';
+import { deviceFile, deviceFolder } from './deviceFile';
+import type { IncomingFile } from './incoming';
+
+/** Resolves to no files when the writer backs out. */
+export async function pickFiles(): Promise<IncomingFile[]> {
+  // Any type: iOS hides the files whose type it does not know, and the content tells the format anyway.
+  const { assets } = await getDocumentAsync({ type: '*/*', multiple: true });
+  return (assets ?? []).map(({ uri, name }) => deviceFile(uri, name));
+}
+
+export async function pickFolder(): Promise<IncomingFile[]> {
+  try {
+    return [deviceFolder(await Directory.pickDirectoryAsync())];
+  } catch (error) {
+    if (wasCancelled(error)) return [];
+    throw error;
+  }
+}

@@ -1,0 +1,7 @@
+import type { IncomingFile } from './incoming';
+
+export const HAS_SHARED_FOLDER = false;
+
+export function listSharedFolder(): IncomingFile[] {
+  return [];
+}
