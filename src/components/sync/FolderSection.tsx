@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { SectionHeading } from '@/components/ui/layout/SectionHeading';
 import { ToggleRow } from '@/components/ui/pickers/ToggleRow';
 import { Button } from '@/components/ui/primitives/Button';
-import { Notice } from '@/components/ui/primitives/Notice';
-import { isPassing } from '@/core/sync/failure';
 import { useSyncAction } from '@/hooks/useSyncAction';
 import { useSyncState } from '@/hooks/useSyncState';
+
+import { TargetNotices } from './TargetNotices';
 
 export function FolderSection({ canPick, onConnected }: { canPick: boolean; onConnected: () => void }): ReactElement {
   const { t } = useTranslation('sync');
@@ -29,17 +29,15 @@ export function FolderSection({ canPick, onConnected }: { canPick: boolean; onCo
           void act((service) => (on ? service.connectFolder().then(onConnected) : service.disconnect('platformCloud')))
         }
       />
-      {problem && (
-        <Notice isError={!isPassing(problem)} message={t(`problems.${problem}`)}>
-          {problem === 'access-lapsed' && (
-            <Button
-              look="plain"
-              label={t('remedies.access-lapsed')}
-              onPress={() => void act((service) => service.renewFolder())}
-            />
-          )}
-        </Notice>
-      )}
+      <TargetNotices target="platformCloud">
+        {problem === 'access-lapsed' && (
+          <Button
+            look="plain"
+            label={t('remedies.access-lapsed')}
+            onPress={() => void act((service) => service.renewFolder())}
+          />
+        )}
+      </TargetNotices>
     </>
   );
 }

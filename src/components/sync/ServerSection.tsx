@@ -5,13 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/layout/Row';
 import { SectionHeading } from '@/components/ui/layout/SectionHeading';
 import { Button } from '@/components/ui/primitives/Button';
-import { Notice } from '@/components/ui/primitives/Notice';
-import { isPassing } from '@/core/sync/failure';
 import { useSyncAction } from '@/hooks/useSyncAction';
 import { useSyncState } from '@/hooks/useSyncState';
 import type { SyncService } from '@/providers/sync/service';
 
 import { ServerForm } from './ServerForm';
+import { TargetNotices } from './TargetNotices';
 
 export function ServerSection({
   service,
@@ -23,8 +22,7 @@ export function ServerSection({
   const { t } = useTranslation('sync');
   const act = useSyncAction();
   const connection = useSyncState((sync) => sync.connections.cloudFiles);
-  const problem = useSyncState((sync) => sync.status.cloudFiles.problem);
-  const isSignedOut = problem === 'signed-out';
+  const isSignedOut = useSyncState((sync) => sync.status.cloudFiles.problem === 'signed-out');
   return (
     <>
       <SectionHeading title={t('server.title')} />
@@ -42,7 +40,7 @@ export function ServerSection({
           }
         />
       )}
-      {problem && <Notice isError={!isPassing(problem)} message={t(`problems.${problem}`)} />}
+      <TargetNotices target="cloudFiles" />
       {(!connection || isSignedOut) && (
         <ServerForm service={service} earlier={connection} onConnected={connection ? undefined : onConnected} />
       )}

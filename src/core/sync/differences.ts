@@ -1,14 +1,14 @@
 import type { CodecTools } from '../library/folder/hash';
 import type { Manifest, StoredProject } from '../library/folder/manifest';
 import { originalTitle } from './conflictedCopy';
-import { fingerprintOfItem, isItemList, itemKey, itemsOf, type Item } from './items';
+import { fingerprintsOf, isItemList, itemKey, itemsOf, type Item } from './items';
 
 export interface Difference {
   readonly field: Item['field'];
   readonly id?: string;
   /** The item's title or name, if it has one. */
   readonly name: string;
-  /** `unknown` when the edition that both began from is. */
+  /** `unknown` when no device remembers the edition that both began from. */
   readonly changedIn: 'project' | 'copy' | 'both' | 'unknown';
 }
 
@@ -26,25 +26,41 @@ function namesIn({ project }: Manifest): [key: string, name: string][] {
   ];
 }
 
+/** Where each item that is still as it was stands in the base, which lists items in their order. */
+async function placesInBase(side: Manifest, base: readonly string[], tools: CodecTools): Promise<Map<string, number>> {
+  const places = new Map(base.map((fingerprint, place) => [fingerprint, place]));
+  const keys = [...itemsOf(side).keys()];
+  const found = (await fingerprintsOf(side, tools)).map((fingerprint) => places.get(fingerprint));
+  return new Map(found.flatMap((place, index) => (place === undefined ? [] : [[keys[index], place]])));
+}
+
+function isRearranged(places: ReadonlyMap<string, number>, list: string): boolean {
+  const members = [...places].filter(([key]) => key.startsWith(`${list}/`)).map(([, place]) => place);
+  return members.some((place, index) => index > 0 && place < members[index - 1]);
+}
+
 /** What differs between a project and its conflicted copy, and which of them changed it. */
 export async function differencesOf(project: Manifest, copy: Manifest, tools: CodecTools): Promise<Difference[]> {
-  const [ours, theirs] = [itemsOf(project), itemsOf(asOriginal(copy))];
-  const base = copy.project.conflict?.base && new Set(copy.project.conflict.base);
+  const sides = [project, asOriginal(copy)];
+  const base = copy.project.conflict?.base;
+  const [ours, theirs] = sides.map(itemsOf);
+  const [oldHere, oldThere] = await Promise.all(sides.map((side) => placesInBase(side, base ?? [], tools)));
   const names = new Map([...namesIn(copy), ...namesIn(project)]);
-  const differences: Difference[] = [];
-  for (const [key, { field, id }] of new Map([...ours, ...theirs])) {
-    const sides = [ours.get(key), theirs.get(key)];
-    if (sides[0]?.text === sides[1]?.text) continue;
-    const [oursIsOld, theirsIsOld] = await Promise.all(
-      sides.map(async (item) => item && base?.has(await fingerprintOfItem(item, tools))),
-    );
-    let changedIn: Difference['changedIn'] = 'both';
-    if (!base) changedIn = 'unknown';
-    else if (oursIsOld || (!sides[0] && !theirsIsOld)) changedIn = 'copy';
-    else if (theirsIsOld || !sides[1]) changedIn = 'project';
-    differences.push({ field, id, name: names.get(key) ?? '', changedIn });
+
+  function whoChanged(key: string): Difference['changedIn'] {
+    if (!base) return 'unknown';
+    if (oldHere.has(key)) return 'copy';
+    if (oldThere.has(key) || !theirs.has(key)) return 'project';
+    if (!ours.has(key)) return 'copy';
+    // Adding a member changes a list's order too, and is no bar to the other side's rearranging it.
+    const [movedHere, movedThere] = [isRearranged(oldHere, key), isRearranged(oldThere, key)];
+    if (movedHere === movedThere) return 'both';
+    return movedHere ? 'project' : 'copy';
   }
-  return differences;
+
+  return [...new Map([...ours, ...theirs])]
+    .filter(([key]) => ours.get(key)?.text !== theirs.get(key)?.text)
+    .map(([key, { field, id }]) => ({ field, id, name: names.get(key) ?? '', changedIn: whoChanged(key) }));
 }
 
 const isOrder = ({ field, id }: Difference): boolean => isItemList(field) && id === undefined;

@@ -1,19 +1,18 @@
 import { z } from 'zod';
 
 import { UnreadableFile } from '../formats/unreadable';
-import { jsonBytes } from '../library/folder/json';
+import { validated } from '../library/folder/json';
 import {
   filesOf,
   FORMAT_VERSION,
+  manifestSchema,
   parseManifest,
-  serializeManifest,
   versionSchema,
   type Manifest,
   type StoredFile,
 } from '../library/folder/manifest';
 import { fileSafeId } from '../library/folder/schemaFor';
 import type { Tombstone } from '../library/syncPort';
-import { memoizeByIdentity } from '../model/memoize';
 import { SyncFailure } from './failure';
 import { jsonOrNull } from './json';
 
@@ -30,20 +29,24 @@ export function namedFiles(edition: Edition | null): StoredFile[] {
   return !edition || isTombstone(edition) ? [] : filesOf(edition);
 }
 
-export const editionBytes = memoizeByIdentity((edition: Edition): Uint8Array =>
-  isTombstone(edition)
-    ? jsonBytes({ formatVersion: FORMAT_VERSION, ...tombstoneSchema.parse(edition) })
-    : serializeManifest(edition),
-);
+const texts = new WeakMap<Edition, string>();
 
-export const editionText = memoizeByIdentity((edition: Edition): string =>
-  new TextDecoder().decode(editionBytes(edition)),
-);
+/** As it is stored. Equal editions give equal text. */
+export function editionText(edition: Edition): string {
+  let text = texts.get(edition);
+  text ??= isTombstone(edition)
+    ? JSON.stringify({ formatVersion: FORMAT_VERSION, ...tombstoneSchema.parse(edition) })
+    : JSON.stringify(validated(manifestSchema, edition));
+  texts.set(edition, text);
+  return text;
+}
 
 /** Null when the bytes are not a whole edition of that project. */
 export function parseEdition(bytes: Uint8Array, projectId: string): Edition | null {
   try {
     const manifest = parseManifest(bytes);
+    // What has just been parsed is already in the canonical order.
+    texts.set(manifest, JSON.stringify(manifest));
     return manifest.project.id === projectId ? manifest : null;
   } catch (error) {
     if (error instanceof UnreadableFile && error.reason === 'newer-format') throw new SyncFailure('newer-format');

@@ -49,14 +49,12 @@ export function haveSameContent(a: Manifest, b: Manifest): boolean {
   return itemsOf(a).size === others.size && [...itemsOf(a)].every(([key, { text }]) => others.get(key)?.text === text);
 }
 
-export async function fingerprintOfItem({ text }: Item, tools: CodecTools): Promise<string> {
-  await tools.pause();
-  return (await hashBytes(new TextEncoder().encode(text), tools)).slice(0, FINGERPRINT_LENGTH);
-}
-
 /** Enough to tell later which items have changed, at a fraction of the manifest's size. */
 export async function fingerprintsOf(manifest: Manifest, tools: CodecTools): Promise<string[]> {
   const fingerprints = [];
-  for (const item of itemsOf(manifest).values()) fingerprints.push(await fingerprintOfItem(item, tools));
+  for (const { text } of itemsOf(manifest).values()) {
+    await tools.pause();
+    fingerprints.push((await hashBytes(new TextEncoder().encode(text), tools)).slice(0, FINGERPRINT_LENGTH));
+  }
   return fingerprints;
 }

@@ -1,7 +1,7 @@
 import { documentFile } from '../library/folder/manifest';
 import { withBase } from './bases';
 import type { SyncContext } from './context';
-import { editionBytes, editionText, isTombstone, type Edition } from './edition';
+import { editionText, isTombstone, type Edition } from './edition';
 import { problemOf, SyncFailure } from './failure';
 import { prune } from './prune';
 import { receive } from './receive';
@@ -29,7 +29,8 @@ async function publish(context: SyncContext, id: string, local: Edition, remote:
   const listed = await listFiles(context, id, remote.folders);
   await uploadMissing(context, id, local, listed);
   const twin = manifests.find(({ edition }) => covers(edition, local) && editionText(edition) === editionText(local));
-  const remoteRev = twin?.rev ?? (await files.put(`${id}/${own.name}`, editionBytes(local), own.rev));
+  const remoteRev =
+    twin?.rev ?? (await files.put(`${id}/${own.name}`, new TextEncoder().encode(editionText(local)), own.rev));
 
   const record = ledger.store.getState().records[id] ?? BLANK_RECORD;
   const remotePath = remotePathOf(context.address, id);
@@ -53,7 +54,7 @@ export async function syncProject(context: SyncContext, id: string): Promise<voi
   const { library } = context;
   const remote = await readRemoteProject(context, id);
   // A failed save has its own notice, and what is saved can still travel.
-  await Promise.allSettled([library.flush()]);
+  if (library.store.getState().projects[id]) await Promise.allSettled([library.flush()]);
   const saved = await library.sync.snapshot(id);
   const localIsShared = !saved || remote.manifests.some(({ edition }) => covers(edition, saved));
   let local = saved;

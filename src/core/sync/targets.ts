@@ -19,6 +19,7 @@ export async function addConnection(library: Library, ledger: SyncLedger, connec
       const target = targetOf(before, id);
       await ledger.changeRecord(id, { target: target === preferred ? 'none' : target });
     }
+    await ledger.changeConnections({ lastSyncedAt: null });
   }
   await ledger.changeConnections({ ...connection, preferred });
 }

@@ -52,6 +52,7 @@ export const syncStrings = {
   },
   projects: {
     title: 'Projects',
+    unlisted: 'A project that is not in your library has not synced.',
     targetOf: 'Where {{title}} syncs',
     targets: { none: 'This device only', cloudFiles: 'Server', platformCloud: 'Folder' },
   },

@@ -55,6 +55,7 @@ export const syncStrings: Translation<typeof english> = {
   },
   projects: {
     title: 'Proyectos',
+    unlisted: 'Un proyecto que no está en tu biblioteca no se ha sincronizado.',
     targetOf: 'Dónde se sincroniza {{title}}',
     targets: { none: 'Solo este dispositivo', cloudFiles: 'Servidor', platformCloud: 'Carpeta' },
   },

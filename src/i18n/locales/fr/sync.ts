@@ -55,6 +55,7 @@ export const syncStrings: Translation<typeof english> = {
   },
   projects: {
     title: 'Projets',
+    unlisted: 'Un projet absent de votre bibliothèque n’est pas synchronisé.',
     targetOf: 'Où se synchronise {{title}}',
     targets: { none: 'Cet appareil seul', cloudFiles: 'Serveur', platformCloud: 'Dossier' },
   },

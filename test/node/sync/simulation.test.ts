@@ -1,0 +1,25 @@
+import { playHistory } from '@test/support/sync/history';
+
+const FIRST_SEED = Number(process.env.FOOLSCAP_SEED ?? 0);
+const HISTORIES = Number(process.env.FOOLSCAP_HISTORIES ?? 200);
+const FAULTS = ['outage', 'lost reply', 'racing put accepted', 'partial delivery', 'crash', 'emptied server'];
+const DEEDS = ['edit during a sync', 'delete', 'purge', 'conflicted copy', 'combine', 'keep-copy', 'pruned file'];
+
+it(
+  `three devices converge and keep every saved edit, in ${HISTORIES} histories`,
+  async () => {
+    jest.useFakeTimers();
+    const events: Record<string, number> = {};
+    const failures: string[] = [];
+    for (let seed = FIRST_SEED; seed < FIRST_SEED + HISTORIES; seed++) {
+      await playHistory(seed, (event) => (events[event] = (events[event] ?? 0) + 1)).catch((error) =>
+        failures.push(`seed ${seed}: ${error.message}`),
+      );
+      jest.clearAllTimers();
+    }
+    if (process.env.FOOLSCAP_HISTORIES) console.log(events);
+    expect(failures).toEqual([]);
+    expect(Object.keys(events)).toEqual(expect.arrayContaining(HISTORIES < 200 ? [] : [...FAULTS, ...DEEDS]));
+  },
+  120_000 + HISTORIES * 1000,
+);

@@ -1,0 +1,175 @@
+import { createHash } from 'node:crypto';
+
+import { addDocuments, createDocument } from '@/core/model/create';
+import { createParagraph } from '@/core/model/paragraph';
+import { conflictsIn } from '@/core/sync/badge';
+import { NO_FILE, type CloudFile, type CloudFiles } from '@/core/sync/cloudFiles';
+import { folderFiles } from '@/core/sync/drivers/folder';
+import { memoryFiles } from '@/core/sync/drivers/memory';
+import { editionText } from '@/core/sync/edition';
+import { SyncFailure } from '@/core/sync/failure';
+import { settleConflict } from '@/core/sync/settle';
+
+import { cloudFolder } from './cloudFolder';
+import { hardware, startDevice, type Device } from './device';
+
+const STEPS = 30;
+const QUIET_ROUNDS = 8;
+const HOUR_MS = 3_600_000;
+
+class Crash extends Error {}
+
+/** One seeded history of three devices: on a server for even seeds, through a cloud folder for odd ones. */
+export async function playHistory(seed: number, count: (event: string) => void) {
+  let draws = 0;
+  const random = () => createHash('md5').update(`${seed} ${draws++}`).digest().readUInt32BE() / 2 ** 32;
+  const below = (limit: number) => Math.floor(random() * limit);
+  const pick = <Item>(items: readonly Item[]): Item | undefined => items[below(items.length)];
+
+  const target = seed % 2 === 0 ? 'cloudFiles' : 'platformCloud';
+  const server = new Map<string, CloudFile>();
+  const folder = cloudFolder();
+  const saved = new Set<string>();
+  const purged = new Set<string>();
+  let isStormy = true;
+  const happens = (event: string, odds: number) => isStormy && random() < odds && (count(event), true);
+
+  async function edit(device: Device) {
+    const id = pick(device.summaries())?.id;
+    const line = `edit-${draws}`;
+    if (!id) await device.create([[line], ['Salt.']]);
+    else if (random() < 0.8) await device.write(id, below(2), line);
+    else {
+      await device.library.commit(id, (project) =>
+        addDocuments(
+          project,
+          createDocument(device.env, project, { title: line, paragraphs: [createParagraph('body', line)] }),
+        ),
+      );
+    }
+    saved.add(line);
+  }
+
+  async function boot(kept: ReturnType<typeof hardware>, place: CloudFiles) {
+    const life = { writesLeft: Infinity, isOffline: false };
+    async function request<Reply>(send: () => Promise<Reply>) {
+      // Lets another device's sync overtake this one.
+      for (let turns = isStormy ? below(4) ** 4 : 0; turns > 0; turns--) await null;
+      if (life.writesLeft < 0 || life.isOffline || happens('outage', 0.01)) throw new SyncFailure('unreachable');
+      if (happens('edit during a sync', 0.02)) await edit(device);
+      const reply = await send();
+      if (happens('lost reply', 0.015)) throw new SyncFailure('unreachable');
+      return reply;
+    }
+    const files: CloudFiles = {
+      ...place,
+      list: (path) => request(() => place.list(path)),
+      get: (path) => request(() => place.get(path)),
+      delete: (path) => request(() => (count('pruned file'), place.delete(path))),
+      put: (path, bytes, baseRev) =>
+        request(() => {
+          const current = server.get(path)?.rev ?? NO_FILE;
+          const isLetThrough = target === 'cloudFiles' && current !== baseRev && happens('racing put accepted', 0.7);
+          return place.put(path, bytes, isLetThrough ? current : baseRev);
+        }),
+    };
+    const beforeWrite = () => {
+      if (--life.writesLeft < 0) throw new Crash();
+    };
+    const device = await startDevice(kept, files, { target, beforeWrite });
+    return { ...device, life, place };
+  }
+
+  const newPlace = () => (target === 'cloudFiles' ? memoryFiles(server) : folderFiles(folder.open()));
+  const devices = [];
+  for (const number of [1, 2, 3]) devices.push(await boot(hardware(number), newPlace()));
+
+  async function act(device: (typeof devices)[number]) {
+    const roll = random();
+    const project = pick(device.summaries());
+    const conflict = pick(conflictsIn(device.summaries()));
+    if (roll < 0.34 || !project) return edit(device);
+    if (roll < 0.62) return device.sync(random() < 0.5 ? 'everything' : 'changes');
+    if (roll < 0.74) return Promise.all(devices.map((each) => each.sync()));
+    if (roll < 0.8) return (device.life.isOffline = !device.life.isOffline);
+    if (roll < 0.87)
+      return project.deletedAt
+        ? device.change(project.id, { deletedAt: null })
+        : (count('delete'), device.trash(project.id));
+    if (roll < 0.9) {
+      for (const line of (await device.text(project.id)).flat()) purged.add(line);
+      return (count('purge'), device.library.purge(project.id));
+    }
+    if (conflict) {
+      const settlement = pick(['keep-both', 'keep-project', 'keep-copy', 'combine', 'combine'] as const)!;
+      return settleConflict(device, conflict.copy.id, settlement).then(
+        () => count(settlement),
+        // Both sides changed one item, so they cannot be combined.
+        (error) => (settlement === 'combine' && error.problem === 'stale' ? undefined : Promise.reject(error)),
+      );
+    }
+    if (happens('emptied server', target === 'cloudFiles' ? 0.1 : 0)) server.clear();
+  }
+
+  // Every device starts with one project in common, so that conflicts come early.
+  isStormy = false;
+  await edit(devices[0]);
+  for (const device of devices) await device.sync().then(folder.deliverAll);
+  isStormy = true;
+
+  for (let step = 0; step < STEPS; step++) {
+    const index = below(3);
+    const device = devices[index];
+    const crashes = happens('crash', 0.08);
+    if (crashes) device.life.writesLeft = below(6);
+    await act(device).catch((error) => (crashes ? undefined : Promise.reject(error)));
+    if (crashes) {
+      device.life.writesLeft = -1;
+      devices[index] = await boot(device.kept, device.place);
+    }
+    for (let parcels = below(folder.queue.length + 1); parcels > 0; parcels--) {
+      folder.deliver(
+        below(folder.queue.length),
+        happens('partial delivery', 0.1) ? pick(['half', 'placeholder'] as const) : 'whole',
+      );
+    }
+    const elapsed = random() < 0.1 ? 25 * HOUR_MS : below(60_000);
+    for (const each of devices) each.env.advance(elapsed);
+  }
+
+  isStormy = false;
+  const stateOf = async ({ library, summaries }: Device) => {
+    const ids = summaries()
+      .map(({ id }) => id)
+      .sort();
+    return (await Promise.all(ids.map((id) => library.sync.snapshot(id)))).map((each) => editionText(each!)).join('\n');
+  };
+  for (let round = 1; ; round++) {
+    let isCalm = true;
+    for (const device of devices) {
+      device.life.isOffline = false;
+      folder.deliverAll();
+      const { problem, projects } = await device.sync();
+      isCalm &&= !problem && Object.keys(projects).length === 0;
+    }
+    if (isCalm && new Set(await Promise.all(devices.map(stateOf))).size === 1) break;
+    if (round === QUIET_ROUNDS) {
+      const statuses = devices.map(({ ledger }) => ledger.store.getState().status[target]);
+      throw new Error(`The devices did not converge: ${JSON.stringify(statuses)}`);
+    }
+  }
+
+  // A device that has seen none of it must find everything in the remote alone.
+  const newcomer = await boot(hardware(4), newPlace());
+  await newcomer.sync();
+  if ((await stateOf(newcomer)) !== (await stateOf(devices[0]))) throw new Error('The remote differs from the devices');
+  const found = new Set<string>();
+  for (const { id, title } of newcomer.summaries()) {
+    if (title.includes('(conflicted copy)')) count('conflicted copy');
+    if (devices.some((device) => !['synced', 'conflict'].includes(device.badge(id))))
+      throw new Error('A badge is wrong');
+    for (const line of (await newcomer.text(id)).flat()) found.add(line);
+  }
+  const lost = [...saved].filter((line) => !found.has(line) && !purged.has(line));
+  if (lost.length > 0) throw new Error(`Lost ${lost.join(', ')}`);
+}
