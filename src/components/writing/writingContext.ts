@@ -1,11 +1,8 @@
 import { createContext } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { Place, TextRange } from '@/core/model/place';
-
-export interface Selected extends TextRange {
-  readonly text: string;
-}
+import type { Place } from '@/core/model/place';
+import type { Selected } from '@/editor/protocol';
 
 export interface Caret {
   /** The index of the caret's paragraph in the open document. */
@@ -24,6 +21,8 @@ export interface Writing {
   readonly caret: Pick<StoreApi<Caret>, 'getState' | 'getInitialState' | 'subscribe'>;
   /** Shows a place and puts the caret there, opening another document if it names one. */
   goTo(place: Place & { readonly documentId?: string }): void;
+  /** Opens a document at a place, or else where its caret last was. */
+  openDocument(documentId: string, place?: Place): void;
   /** Hands pending typing to the library, then answers with the selection, or else the word at the caret. */
   readSelection(): Promise<Selected>;
   /** Returns the keyboard to the text. */

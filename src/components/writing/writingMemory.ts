@@ -12,15 +12,13 @@ export interface RememberedPlace extends TextPoint {
 interface WritingMemory {
   /** One for each recently opened document, the latest first. */
   readonly places: readonly RememberedPlace[];
-  /** The size of the text on screen, where 1 is the default. It never changes a page. */
-  readonly textScale: number;
 }
 
 const PLACES_KEPT = 200;
 
 /** What this device remembers of the writer's work. It is not part of any project, and is never synced. */
 export const useWritingMemory = create<WritingMemory>()(
-  persist((): WritingMemory => ({ places: [], textScale: 1 }), {
+  persist((): WritingMemory => ({ places: [] }), {
     name: 'foolscap.writing',
     storage: createJSONStorage(() => AsyncStorage),
   }),

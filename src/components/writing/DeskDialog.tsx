@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { CommentComposer } from '@/components/comments/CommentComposer';
+
+import { FormatSheet } from './bar/FormatSheet';
+import { NavigatorSheet } from './navigator/NavigatorSheet';
+import { RenameSheet } from './RenameSheet';
+import { TextSizeSheet } from './TextSizeSheet';
+import type { Dialog } from './tools';
+import type { LivePagesStore } from './useLivePages';
+import { useSession } from './useSession';
+
+interface Props {
+  dialog: Dialog;
+  pages: LivePagesStore;
+  onClose: () => void;
+}
+
+export function DeskDialog({ dialog, pages, onClose }: Props): ReactElement {
+  const session = useSession();
+  const backToText = (): void => {
+    onClose();
+    session.focus();
+  };
+  switch (dialog) {
+    case 'format':
+      return <FormatSheet onClose={backToText} />;
+    case 'comment':
+      return <CommentComposer onClose={backToText} />;
+    case 'rename':
+      return <RenameSheet onClose={onClose} />;
+    case 'textSize':
+      return <TextSizeSheet onClose={onClose} />;
+    case 'navigator':
+    case 'goToPage':
+      return <NavigatorSheet pages={pages} asksForPage={dialog === 'goToPage'} onClose={onClose} />;
+  }
+}

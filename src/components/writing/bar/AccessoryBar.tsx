@@ -1,0 +1,49 @@
+import HideGlyph from 'lucide-static/icons/keyboard-off.svg';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/primitives/IconButton';
+
+import type { Tools } from '../tools';
+import { useOpenDocument } from '../useOpenDocument';
+import { useSession } from '../useSession';
+import { useWriting } from '../useWriting';
+import { ElementSwitcher } from './ElementSwitcher';
+import { ToolButtons } from './ToolButtons';
+
+const ONE_ROW_WIDTH = 700;
+const FULL_NAMES_WIDTH = 1100;
+
+/** Rides on the keyboard. A script's elements have a row of their own unless the screen is wide. */
+export function AccessoryBar({ tools }: { tools: Tools }): ReactElement {
+  const { t } = useTranslation('writing');
+  const { link } = useSession();
+  const { keyboardUp } = useWriting();
+  const { width } = useWindowDimensions();
+  const isScript = useOpenDocument(({ kind }) => kind === 'screenplay') ?? false;
+  const isOneRow = width >= ONE_ROW_WIDTH;
+
+  return (
+    <View
+      role="toolbar"
+      aria-label={t('toolbar')}
+      className={isOneRow ? 'flex-row justify-center gap-3 px-2 py-1' : ''}
+    >
+      {isScript && <ElementSwitcher fullNames={width >= FULL_NAMES_WIDTH} />}
+      <View className="shrink flex-row">
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="always"
+          showsHorizontalScrollIndicator={false}
+          contentContainerClassName="grow justify-between px-1"
+        >
+          <ToolButtons tools={tools} isScript={isScript} />
+        </ScrollView>
+        {keyboardUp && (
+          <IconButton label={t('hideKeyboard')} glyph={HideGlyph} onPress={() => link.send({ type: 'blur' })} />
+        )}
+      </View>
+    </View>
+  );
+}

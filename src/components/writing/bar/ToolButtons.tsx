@@ -1,0 +1,78 @@
+import TabGlyph from 'lucide-static/icons/arrow-right-to-line.svg';
+import BoldGlyph from 'lucide-static/icons/bold.svg';
+import FormatGlyph from 'lucide-static/icons/case-sensitive.svg';
+import ImageGlyph from 'lucide-static/icons/image-plus.svg';
+import ItalicGlyph from 'lucide-static/icons/italic.svg';
+import CommentGlyph from 'lucide-static/icons/message-square-plus.svg';
+import RunningTextGlyph from 'lucide-static/icons/panel-top.svg';
+import RedoGlyph from 'lucide-static/icons/redo-2.svg';
+import UnderlineGlyph from 'lucide-static/icons/underline.svg';
+import UndoGlyph from 'lucide-static/icons/undo-2.svg';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/primitives/IconButton';
+import { routes } from '@/constants/routes';
+import { usePickImage } from '@/hooks/usePickImage';
+import { haptics } from '@/platform/haptics';
+
+import type { Tools } from '../tools';
+import { useSession } from '../useSession';
+import { CommandButton } from './CommandButton';
+
+const EMPHASES = [
+  ['bold', BoldGlyph],
+  ['italic', ItalicGlyph],
+  ['underline', UnderlineGlyph],
+] as const;
+
+export function ToolButtons({ tools, isScript }: { tools: Tools; isScript: boolean }): ReactElement {
+  const { t } = useTranslation(['writing', 'formatting', 'common']);
+  const session = useSession();
+  const pickImage = usePickImage();
+
+  const cycle = (): void => {
+    haptics.select();
+    session.run({ name: 'cycle', step: 1 });
+  };
+  const insertImage = async (): Promise<void> => {
+    const image = await pickImage();
+    if (image) session.run({ name: 'insertImage', imageId: image.id });
+    session.focus();
+  };
+
+  return (
+    <>
+      {isScript && <IconButton keepsFocus label={t('nextElement')} glyph={TabGlyph} color="accent" onPress={cycle} />}
+      <CommandButton
+        label={t('common:undo')}
+        glyph={UndoGlyph}
+        command={{ name: 'undo' }}
+        isEnabled={({ canUndo }) => canUndo}
+      />
+      <CommandButton
+        label={t('redo')}
+        glyph={RedoGlyph}
+        command={{ name: 'redo' }}
+        isEnabled={({ canRedo }) => canRedo}
+      />
+      {EMPHASES.map(([mark, glyph]) => (
+        <CommandButton
+          key={mark}
+          label={t(mark)}
+          glyph={glyph}
+          command={{ name: 'toggleMark', mark }}
+          isOn={({ marks }) => marks[mark] === true}
+        />
+      ))}
+      <IconButton label={t('format')} glyph={FormatGlyph} onPress={() => tools.openDialog('format')} />
+      <IconButton label={t('insertComment')} glyph={CommentGlyph} onPress={() => tools.openDialog('comment')} />
+      <IconButton label={t('insertImage')} glyph={ImageGlyph} onPress={insertImage} />
+      <IconButton
+        label={t('formatting:runningText')}
+        glyph={RunningTextGlyph}
+        onPress={() => tools.visit(routes.runningText(session.projectId, session.documentId))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { TYPE_SCALE } from '@/components/ui/primitives/AppText';
+import { useTheme } from '@/theme/useTheme';
+
+interface Props extends TextInputProps {
+  label: string;
+  ref?: Ref<TextInput>;
+  onEscape: () => void;
+}
+
+/** A field one row tall, since the search bar shares the room above the keyboard with the text. */
+export function FindField({ label, onEscape, ...input }: Props): ReactElement {
+  const { colors, scheme } = useTheme();
+  return (
+    <TextInput
+      aria-label={label}
+      placeholder={label}
+      placeholderTextColor={colors.muted}
+      selectionColor={colors.accent}
+      keyboardAppearance={scheme}
+      autoCapitalize="none"
+      autoCorrect={false}
+      blurOnSubmit={false}
+      className="min-h-11 min-w-0 flex-1 rounded-xl border border-outline px-3"
+      style={{ fontFamily: TYPE_SCALE.body.fontFamily, fontSize: 16, color: colors.body }}
+      onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && onEscape()}
+      {...input}
+    />
+  );
+}

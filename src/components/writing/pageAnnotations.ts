@@ -1,0 +1,45 @@
+import type { Document } from '@/core/model/document';
+import { findStyle, type StyleSheet } from '@/core/model/styles';
+import { gainsContinued } from '@/core/pages/cues';
+import type { Pagination } from '@/core/pages/paginate';
+import { isSpoken, scriptRole } from '@/core/pages/roles';
+import type { Annotation } from '@/editor/protocol';
+
+const PARAGRAPHS_PER_SLICE = 200;
+
+/** The (CONT'D) marks and the columns of dual dialogue. */
+function* speechAnnotations(sheet: StyleSheet, { paragraphs }: Document): Generator<void, Annotation[]> {
+  const annotations: Annotation[] = [];
+  let previousSpeech: number[] = [];
+  let speech: number[] = [];
+  let isRightColumn = false;
+  for (let paragraph = 0; paragraph < paragraphs.length; paragraph++) {
+    if (paragraph % PARAGRAPHS_PER_SLICE === 0) yield;
+    const role = scriptRole(findStyle(sheet, paragraphs[paragraph].style));
+    if (!isSpoken(role)) {
+      previousSpeech = isRightColumn ? [] : speech;
+      speech = [];
+      isRightColumn = role === 'cue' && paragraphs[paragraph].dual === true && previousSpeech.length > 0;
+      if (isRightColumn)
+        annotations.push(...previousSpeech.map((left) => ({ kind: 'left-column' as const, paragraph: left })));
+    }
+    if (role === 'cue' || (isSpoken(role) && speech.length > 0)) speech.push(paragraph);
+    if (isRightColumn) annotations.push({ kind: 'right-column', paragraph });
+    if (role === 'cue' && gainsContinued(sheet, (index) => paragraphs[index], paragraph)) {
+      annotations.push({ kind: 'continued', paragraph, label: sheet.continuations.continued });
+    }
+  }
+  return annotations;
+}
+
+/** What the printed pages add to a document, for the editor to draw over it. It yields between slices of work. */
+export function* pageAnnotations(
+  sheet: StyleSheet,
+  document: Document,
+  { pageStarts }: Pagination,
+): Generator<void, Annotation[]> {
+  const breaks = pageStarts
+    .filter(({ documentId, paragraph, offset }) => documentId === document.id && (paragraph > 0 || offset > 0))
+    .map(({ page, paragraph, offset }): Annotation => ({ kind: 'page', paragraph, offset, label: String(page) }));
+  return document.kind === 'screenplay' ? breaks.concat(yield* speechAnnotations(sheet, document)) : breaks;
+}

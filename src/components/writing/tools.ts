@@ -1,0 +1,15 @@
+/** Stays open beside or under the text while the writer types. */
+export type Panel = 'cards' | 'comments';
+
+/** Covers the text until it is closed. */
+export type Dialog = 'format' | 'navigator' | 'goToPage' | 'comment' | 'rename' | 'textSize';
+
+/** How the header and the bar open the screen's other parts. */
+export interface Tools {
+  readonly panel: Panel | undefined;
+  togglePanel(panel: Panel): void;
+  openDialog(dialog: Dialog): void;
+  openFind(): void;
+  /** Leaves for another screen once the library has all that was typed. */
+  visit(route: string): void;
+}

@@ -1,0 +1,75 @@
+import { canonicalRuns, plainText, sliceRuns, type Paragraph, type Run } from '../model/paragraph';
+import { diffWords, type Change } from './diff';
+
+/** Stands for a paragraph's start, so that several paragraphs can be merged as one text. */
+interface Opening extends Run {
+  readonly opens?: Paragraph;
+}
+
+const joined = (paragraphs: readonly Paragraph[]): Opening[] =>
+  paragraphs.flatMap((paragraph) => [{ text: '\u2029', opens: paragraph }, ...paragraph.runs]);
+
+function separated(runs: readonly Opening[], first: Paragraph): Paragraph[] {
+  const parts: { opens: Paragraph; runs: Run[] }[] = [];
+  for (const run of runs) {
+    if (run.opens || parts.length === 0) parts.push({ opens: run.opens ?? first, runs: [] });
+    if (!run.opens) parts[parts.length - 1].runs.push(run);
+  }
+  return parts.map((part) => ({ ...part.opens, runs: canonicalRuns(part.runs) }));
+}
+
+/** Where an offset is after the changes. One that touches a change goes to the given side of its new text. */
+function mapOffset(offset: number, changes: readonly Change[], side: 'before' | 'after'): number {
+  let shift = 0;
+  for (const { from, to, newFrom, newTo } of changes) {
+    if (offset < from || (offset === from && (side === 'before' || from < to))) break;
+    if (offset < to) return side === 'before' ? newFrom : newTo;
+    shift = newTo - to;
+  }
+  return offset + shift;
+}
+
+/** Makes the other side's changes of wording in `kept`, and removes no word that `kept` added. */
+function carryOver(base: string, kept: readonly Run[], other: readonly Run[]): readonly Run[] {
+  const keptChanges = diffWords(base, plainText({ runs: kept }));
+  let result = kept;
+  for (const change of diffWords(base, plainText({ runs: other })).reverse()) {
+    const isReplacement = change.from < change.to;
+    if (isReplacement && keptChanges.some(({ from, to }) => from <= change.from && change.to <= to)) continue;
+    const from = mapOffset(change.from, keptChanges, 'after');
+    const to = Math.max(from, mapOffset(change.to, keptChanges, 'before'));
+    const added = keptChanges
+      .filter(({ newFrom, newTo }) => from <= newFrom && newTo <= to)
+      .flatMap(({ newFrom, newTo }) => sliceRuns(kept, newFrom, newTo));
+    const inserted = sliceRuns(other, change.newFrom, change.newTo);
+    result = [...sliceRuns(result, 0, from), ...inserted, ...added, ...sliceRuns(result, to)];
+  }
+  return result;
+}
+
+/** Each attribute as `mine` has it, unless only `theirs` changed it. */
+function mergeAttributes(base: Paragraph, mine: Paragraph, theirs: Paragraph): Paragraph {
+  const names = Object.keys({ ...mine, ...theirs }) as (keyof Paragraph)[];
+  const fields = names
+    .map((name) => [name, mine[name] === base[name] ? theirs[name] : mine[name]])
+    .filter(([, value]) => value !== undefined);
+  return { ...(Object.fromEntries(fields) as Paragraph), runs: mine.runs };
+}
+
+/** Merges two edits of the same paragraphs word by word. `theirs` has as many paragraphs as `base`. */
+export function mergeText(
+  base: readonly Paragraph[],
+  mine: readonly Paragraph[],
+  theirs: readonly Paragraph[],
+): Paragraph[] {
+  const pairs = mine.length === base.length ? mine.length : 1;
+  const styled = mine.map((paragraph, at) =>
+    at < pairs ? mergeAttributes(base[at], paragraph, theirs[at]) : paragraph,
+  );
+  const baseText = plainText({ runs: joined(base) });
+  const onlyMarked = base.length === 1 && plainText(theirs[0]) === plainText(base[0]);
+  const runs = onlyMarked
+    ? carryOver(baseText, joined([{ ...styled[0], runs: theirs[0].runs }]), joined(styled))
+    : carryOver(baseText, joined(styled), joined(theirs));
+  return separated(runs, styled[0]);
+}

@@ -1,0 +1,33 @@
+import { redo, undo } from 'prosemirror-history';
+import type { Command } from 'prosemirror-state';
+
+import { acceptSuggestion } from '../input/completion';
+import type { EditorCommand } from '../protocol';
+import { cycleElement, setStyle } from './elements';
+import { setMark, toggleAttribute, toggleMark } from './formatting';
+import { insertImage, insertSceneBreak } from './inserting';
+
+export function commandFor(asked: EditorCommand): Command {
+  switch (asked.name) {
+    case 'undo':
+      return undo;
+    case 'redo':
+      return redo;
+    case 'sceneBreak':
+      return insertSceneBreak;
+    case 'cycle':
+      return cycleElement(asked.step);
+    case 'setStyle':
+      return setStyle(asked.style);
+    case 'toggleMark':
+      return toggleMark(asked.mark);
+    case 'setMark':
+      return setMark(asked.mark, asked.value);
+    case 'toggleAttribute':
+      return toggleAttribute(asked.attribute);
+    case 'insertImage':
+      return insertImage(asked.imageId);
+    case 'complete':
+      return acceptSuggestion(asked.index);
+  }
+}

@@ -1,0 +1,65 @@
+import pick from 'lodash/pick';
+import type { ResolvedPos } from 'prosemirror-model';
+import { NodeSelection, TextSelection, type Transaction } from 'prosemirror-state';
+
+import { cycledElement } from '@/core/model/elements';
+import { findStyle } from '@/core/model/styles';
+
+import { attrsOf, createBlock, NO_ATTRIBUTES, schema } from '../document/schema';
+import { isScript, settingOf } from '../setting';
+import { command } from './command';
+import { clearSelection } from './deleting';
+import { restyle } from './elements';
+
+/** What both halves of a split paragraph share. The id, number and page break stay with the first. */
+export const SHARED_ATTRIBUTES = [
+  'alignment',
+  'leftIndentIn',
+  'rightIndentIn',
+  'firstLineIndentIn',
+  'keepCase',
+  'level',
+] as const;
+
+function isAtEnd({ parent, parentOffset }: ResolvedPos): boolean {
+  const rest = parent.textContent.slice(parentOffset);
+  return rest === '' || (rest === ')' && attrsOf(parent).style === 'parenthetical');
+}
+
+export function openLineAt(tr: Transaction, pos: number, style: string): void {
+  tr.insert(pos, createBlock(style));
+  tr.setSelection(TextSelection.create(tr.doc, pos + 1));
+}
+
+/** Return. */
+export const newParagraph = command((tr, state) => {
+  const { sheet } = settingOf(state);
+  if (tr.selection instanceof NodeSelection) {
+    const { from, to } = tr.selection;
+    return openLineAt(tr, from === 1 ? from : to, sheet.styles[0].key);
+  }
+  const hadSelection = !tr.selection.empty;
+  const marks = (state.storedMarks ?? tr.selection.$from.marks()).filter(({ type }) => type.spec.inclusive !== false);
+  clearSelection(tr);
+
+  const { $from } = tr.selection;
+  const { style, attributes } = attrsOf($from.parent);
+  if ($from.parent.content.size === 0 && isScript(state)) return hadSelection || restyle(tr, cycledElement(style));
+  if (isAtEnd($from)) {
+    const next = findStyle(sheet, findStyle(sheet, style).nextStyleKey).key;
+    openLineAt(tr, $from.after(), next);
+    if (next === style) tr.setStoredMarks(marks);
+  } else if ($from.parentOffset === 0) {
+    tr.insert($from.before(), createBlock(style, NO_ATTRIBUTES));
+  } else {
+    tr.split($from.pos, 1, [
+      { type: $from.parent.type, attrs: { style, attributes: pick(attributes, SHARED_ATTRIBUTES) } },
+    ]);
+  }
+});
+
+/** Shift-Return. */
+export const lineBreak = command((tr) => {
+  clearSelection(tr);
+  tr.replaceSelectionWith(schema.nodes.lineBreak.create());
+});

@@ -1,0 +1,12 @@
+import { UnreadableFile } from '@/core/formats/unreadable';
+import type { AttributeTable } from '@/core/library/folder/attributes';
+
+/** The clipboard can hold anything, so its attributes are checked as stored ones are, and dropped if they fail. */
+export function readAttributes<Model>(table: AttributeTable<Model>, text: string | undefined): Partial<Model> {
+  try {
+    return table.read(text ?? '');
+  } catch (error) {
+    if (error instanceof UnreadableFile) return {};
+    throw error;
+  }
+}

@@ -1,0 +1,73 @@
+import chunk from 'lodash/chunk';
+import { Fragment, Mark, type Node } from 'prosemirror-model';
+
+import { memoizeByIdentity } from '@/core/model/memoize';
+import { canonicalRuns, type Marks, type Paragraph, type Run } from '@/core/model/paragraph';
+
+import { attrsOf, createBlock, NO_ATTRIBUTES, schema } from './schema';
+
+export const GROUP_SIZE = 64;
+
+const FLAGS = ['bold', 'italic', 'underline', 'omitted'] as const;
+const VALUES = ['font', 'sizePt', 'color'] as const;
+
+function markSetOf(run: Run): readonly Mark[] {
+  const marks: Mark[] = [];
+  for (const name of FLAGS) if (run[name]) marks.push(schema.marks[name].create());
+  for (const name of VALUES) if (run[name] !== undefined) marks.push(schema.marks[name].create({ value: run[name] }));
+  for (const id of run.comments ?? []) marks.push(schema.marks.comment.create({ id }));
+  return Mark.setFrom(marks);
+}
+
+export function marksOf(markSet: readonly Mark[]): Marks {
+  const marks: Record<string, unknown> = {};
+  const comments: string[] = [];
+  for (const { type, attrs } of markSet) {
+    if (type === schema.marks.comment) comments.push(attrs.id);
+    else marks[type.name] = attrs.value ?? true;
+  }
+  return comments.length > 0 ? { ...marks, comments: comments.sort() } : marks;
+}
+
+export function toBlock({ style, runs, ...attributes }: Paragraph): Node {
+  const inline: Node[] = [];
+  for (const run of runs) {
+    const marks = markSetOf(run);
+    run.text.split('\n').forEach((line, index) => {
+      if (index > 0) inline.push(schema.nodes.lineBreak.create(null, null, marks));
+      if (line !== '') inline.push(schema.text(line, marks));
+    });
+  }
+  return createBlock(
+    style,
+    Object.keys(attributes).length > 0 ? attributes : NO_ATTRIBUTES,
+    Fragment.fromArray(inline),
+  );
+}
+
+export const toParagraph = memoizeByIdentity((block: Node): Paragraph => {
+  const { style, attributes } = attrsOf(block);
+  const runs = block.children.map((child): Run => ({ text: child.text ?? '\n', ...marksOf(child.marks) }));
+  return { style, runs: canonicalRuns(runs), ...attributes };
+});
+
+const groupParagraphs = new WeakMap<Node, readonly Paragraph[]>();
+
+export function toDoc(paragraphs: readonly Paragraph[]): Node {
+  const groups = chunk(paragraphs, GROUP_SIZE).map((members) => {
+    const group = schema.nodes.group.create(null, members.map(toBlock));
+    groupParagraphs.set(group, members);
+    return group;
+  });
+  return schema.nodes.doc.create(null, groups);
+}
+
+/** Converts only the groups that changed since the last call. */
+export function paragraphsOf(doc: Node): Paragraph[] {
+  const paragraphs: Paragraph[] = [];
+  for (const group of doc.children) {
+    if (!groupParagraphs.has(group)) groupParagraphs.set(group, group.children.map(toParagraph));
+    for (const paragraph of groupParagraphs.get(group)!) paragraphs.push(paragraph);
+  }
+  return paragraphs;
+}

@@ -1,0 +1,43 @@
+import { history } from 'prosemirror-history';
+import { EditorState } from 'prosemirror-state';
+
+import type { Paragraph } from '@/core/model/paragraph';
+import type { Place } from '@/core/model/place';
+
+import { toDoc } from './document/convert';
+import { selectionAt } from './document/positions';
+import { repair } from './document/repair';
+import { clipboard } from './input/clipboard';
+import { completion } from './input/completion';
+import { keys } from './input/keys';
+import { shortcuts } from './input/shortcuts';
+import { softKeyboard } from './input/softKeyboard';
+import type { Send, Setting } from './protocol';
+import { settingPlugin } from './setting';
+import { annotationPlugins } from './view/annotations';
+import { caretLine } from './view/caretLine';
+
+const UNDO_DEPTH = 500;
+
+export function createEditorState(
+  { paragraphs, setting, place }: { paragraphs: readonly Paragraph[]; setting: Setting; place: Place },
+  send: Send,
+): EditorState {
+  const doc = toDoc(paragraphs);
+  return EditorState.create({
+    doc,
+    selection: selectionAt(doc, place),
+    plugins: [
+      settingPlugin(setting),
+      history({ depth: UNDO_DEPTH }),
+      completion,
+      softKeyboard(),
+      keys(send),
+      shortcuts(),
+      clipboard,
+      repair,
+      caretLine,
+      ...annotationPlugins,
+    ],
+  });
+}

@@ -1,0 +1,69 @@
+import { Fragment, type Node, type Slice } from 'prosemirror-model';
+import type { EditorState } from 'prosemirror-state';
+
+import { parseFountain } from '@/core/formats/fountain/parse';
+import { anchorsOf } from '@/core/model/comments';
+import { createParagraph } from '@/core/model/paragraph';
+import { findStyle } from '@/core/model/styles';
+
+import { paragraphsOf, toBlock } from '../document/convert';
+import { currentBlock } from '../document/positions';
+import { sceneIdsIn } from '../document/repair';
+import { attrsOf, createBlock, schema } from '../document/schema';
+import { isScript, settingOf } from '../setting';
+
+function blocksIn({ content }: Slice): Node[] {
+  if (content.firstChild?.isInline) return [createBlock('', undefined, content)];
+  const blocks: Node[] = [];
+  content.descendants((node) => {
+    if (node.type === schema.nodes.group) return true;
+    blocks.push(node);
+    return false;
+  });
+  return blocks;
+}
+
+/** Text is Fountain if it has lines and some element besides action. */
+function fountainBlocks(text: string): Node[] | undefined {
+  const paragraphs = /[\r\n]/.test(text.trim()) ? parseFountain(text) : [];
+  return paragraphs.some(({ style }) => style !== 'action') ? paragraphs.map(toBlock) : undefined;
+}
+
+/** One paragraph a line. Blank lines only separate paragraphs, since the style sheet does the spacing. */
+export function plainBlocks(text: string): Node[] {
+  return text.split(/(?:\r\n?|[\n\u2029])(?:[ \t]*(?:\r\n?|\n))*/).map((line) => toBlock(createParagraph('', line)));
+}
+
+/** What the clipboard holds: the editor's own elements, else Fountain in a script, else paragraphs with no style. */
+export function pastedBlocks(state: EditorState, slice: Slice, text: string): Node[] {
+  const blocks = blocksIn(slice);
+  const isOwn = blocks.some((block) => attrsOf(block).style !== '');
+  return (!isOwn && isScript(state) && fountainBlocks(text)) || blocks;
+}
+
+/**
+ * Makes blocks fit the document that `doc` is after the selection has gone. A scene id or a comment's anchor is kept
+ * only if nothing else holds it, so what was cut keeps its links and a copy starts with none.
+ */
+export function fitted(state: EditorState, doc: Node, blocks: readonly Node[]): Node[] {
+  const { sheet, images, comments, takenSceneIds } = settingOf(state);
+  const takenIds = new Set([...sceneIdsIn(doc), ...takenSceneIds]);
+  const anchored = comments.length > 0 ? anchorsOf(paragraphsOf(doc)) : new Map();
+  const isFree = (id: string): boolean => !anchored.has(id) && comments.some((comment) => comment.id === id);
+  const styleKeys = new Set(sheet.styles.map(({ key }) => key));
+  const hostStyle = findStyle(sheet, attrsOf(currentBlock(state.selection).node).style);
+  // Lines pasted on a heading or a cue go on as Return would take them, and speech stays speech.
+  const laterStyle = hostStyle.keepWithNext || hostStyle.allCaps ? hostStyle.nextStyleKey : hostStyle.key;
+
+  return blocks.flatMap((block, index) => {
+    const { style, attributes } = attrsOf(block);
+    if (!block.isTextblock && !images.some(({ id }) => id === attributes.imageId)) return [];
+    const { id, sceneNumber: _number, ...unlinked } = attributes;
+    const inline = block.children.map((child) =>
+      child.mark(child.marks.filter(({ type, attrs }) => type !== schema.marks.comment || isFree(attrs.id))),
+    );
+    const fallback = index === 0 ? hostStyle.key : laterStyle;
+    const kept = id !== undefined && takenIds.has(id) ? unlinked : attributes;
+    return createBlock(styleKeys.has(style) ? style : fallback, kept, Fragment.fromArray(inline));
+  });
+}

@@ -1,0 +1,51 @@
+import type { Language } from '@/core/model/project';
+
+/** Replaces the characters from `from` up to `to`. */
+export interface Swap {
+  readonly from: number;
+  readonly to: number;
+  readonly text: string;
+}
+
+const DOUBLE_QUOTES: Readonly<Record<Language, readonly [string, string]>> = {
+  en: ['“', '”'],
+  fr: ['«\u00a0', '\u00a0»'],
+  es: ['«', '»'],
+};
+
+const BEFORE_OPENING = /(^|[\s([{“‘«¿¡])$/;
+
+const isInside = (before: string, [open, close]: string): boolean =>
+  before.lastIndexOf(open) > before.lastIndexOf(close);
+
+function opens(before: string, pair: string): boolean {
+  // A dash may cut a speech short as well as lead into one.
+  return BEFORE_OPENING.test(before) || (/[—–]$/.test(before) && !isInside(before, pair));
+}
+
+/** The typographer's form of the character at `at`, if it has one. */
+export function swapAt(text: string, at: number, language: Language): Swap | undefined {
+  const before = text.slice(0, at);
+  const swap = (length: number, replacement: string): Swap => ({
+    from: at + 1 - length,
+    to: at + 1,
+    text: replacement,
+  });
+  switch (text[at]) {
+    case '-':
+      return before.endsWith('-') ? swap(2, '—') : undefined;
+    case "'":
+      return swap(1, opens(before, '‘’') ? '‘' : '’');
+    case ' ':
+      return before.endsWith('«\u00a0') ? swap(1, '') : undefined;
+    case '"': {
+      const [opening, closing] = DOUBLE_QUOTES[language];
+      // French sets a space before the closing mark, so there a space does not mean an opening.
+      if (language === 'fr')
+        return isInside(before, '«»') ? swap(before.endsWith(' ') ? 2 : 1, closing) : swap(1, opening);
+      return swap(1, opens(before, opening + closing) ? opening : closing);
+    }
+    default:
+      return undefined;
+  }
+}

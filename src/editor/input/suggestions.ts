@@ -1,0 +1,99 @@
+import type { ResolvedPos } from 'prosemirror-model';
+
+import type { Language } from '@/core/model/project';
+
+import { attrsOf } from '../document/schema';
+import { HEADING_START, speakerIn, splitHeading, usedWords, type WordKind } from './vocabulary';
+
+/** Taking it replaces the last `typedLength` characters of the paragraph with `text`. */
+export interface Suggestion {
+  readonly label: string;
+  readonly text: string;
+  readonly typedLength: number;
+}
+
+const MOST_SUGGESTIONS = 6;
+const HEADING_STARTS = ['INT.', 'EXT.', 'INT./EXT.'];
+
+export const STOCK_WORDS: Readonly<Record<Language, Partial<Record<WordKind, readonly string[]>>>> = {
+  en: {
+    extension: ['(V.O.)', '(O.S.)', '(O.C.)'],
+    time: ['DAY', 'NIGHT', 'CONTINUOUS', 'LATER', 'MORNING', 'EVENING', 'DAWN', 'DUSK'],
+    transition: [
+      'CUT TO:',
+      'DISSOLVE TO:',
+      'SMASH CUT TO:',
+      'MATCH CUT TO:',
+      'FADE OUT.',
+      'FADE TO BLACK.',
+      'CUT TO BLACK.',
+    ],
+  },
+  fr: {
+    extension: ['(V.O.)', '(OFF)', '(H.C.)'],
+    time: ['JOUR', 'NUIT', 'MATIN', 'SOIR', 'AUBE', 'CRÉPUSCULE', 'PLUS TARD'],
+    transition: ['COUPE SUR :', 'FONDU ENCHAÎNÉ :', 'FONDU AU NOIR.'],
+  },
+  es: {
+    extension: ['(V.O.)', '(OFF)', '(F.C.)'],
+    time: ['DÍA', 'NOCHE', 'MAÑANA', 'TARDE', 'AMANECER', 'ATARDECER', 'MÁS TARDE'],
+    transition: ['CORTE A:', 'ENCADENA A:', 'FUNDIDO A NEGRO.'],
+  },
+};
+
+/** The speakers before the caret. The last but one is first, since two people mostly answer each other. */
+function likelySpeakers($caret: ResolvedPos): string[] {
+  const recent = new Set<string>();
+  for (let at = $caret.index(0); at >= 0 && recent.size < 2; at--) {
+    const blocks = $caret.doc.child(at).children.slice(0, at === $caret.index(0) ? $caret.index(1) : undefined);
+    for (const block of blocks.reverse()) {
+      if (attrsOf(block).style === 'character' && speakerIn(block) !== '') recent.add(speakerIn(block));
+    }
+  }
+  const [last, lastButOne, ...earlier] = recent;
+  return [lastButOne, last, ...earlier].filter((name) => name !== undefined);
+}
+
+function completing(typed: string, words: readonly string[], before = '', after = ''): Suggestion[] {
+  return [...new Set(words)]
+    .filter((word) => word.startsWith(typed) && word !== typed)
+    .slice(0, MOST_SUGGESTIONS)
+    .map((word) => ({ label: word, text: before + word + after, typedLength: typed.length }));
+}
+
+/** What could finish the cue, heading or transition that ends at the caret. */
+export function suggestionsAt($caret: ResolvedPos, language: Language): Suggestion[] {
+  const { doc, parent } = $caret;
+  const known = (kind: WordKind): string[] => [...usedWords(doc, kind, parent), ...(STOCK_WORDS[language][kind] ?? [])];
+  // One capital for each character, so that lengths stay those of the text: ß would become SS.
+  const typed = (): string => parent.textContent.replace(/[^ß]+/g, (text) => text.toUpperCase());
+
+  switch (attrsOf(parent).style) {
+    case 'character': {
+      const text = typed();
+      const bracket = text.lastIndexOf('(');
+      if (bracket >= 0) return completing(text.slice(bracket), known('extension'));
+      const names = [...likelySpeakers($caret), ...known('name')];
+      const extensions = names.includes(text.trim()) ? known('extension') : [];
+      return [...completing(text, names), ...completing('', extensions, text.endsWith(' ') ? '' : ' ')];
+    }
+    case 'scene-heading': {
+      const text = typed();
+      const start = HEADING_START.exec(text)?.[0];
+      if (start === undefined) return completing(text, HEADING_STARTS, '', ' ');
+      const [location, time] = splitHeading(text.slice(start.length));
+      if (time !== undefined) return completing(time, known('time'), /\s$/.test(text) || time !== '' ? '' : ' ');
+      const locations = known('location');
+      const space = location === '' && !start.endsWith(' ') ? ' ' : '';
+      const times = locations.includes(location.trim()) ? known('time') : [];
+      return [
+        ...completing(location, locations, space, ' - '),
+        ...completing('', times, text.endsWith(' ') ? '- ' : ' - '),
+      ];
+    }
+    case 'transition':
+      return completing(typed(), known('transition'));
+    default:
+      return [];
+  }
+}

@@ -1,0 +1,65 @@
+import type { Node } from 'prosemirror-model';
+
+import { memoizeByIdentity } from '@/core/model/memoize';
+import { speakerOf } from '@/core/model/speaker';
+
+import { toParagraph } from '../document/convert';
+import { attrsOf } from '../document/schema';
+
+export const HEADING_START = /^(?:INT\.?\/EXT|EXT\.?\/INT|INT|EXT|EST|I\/E)(?:\.\s*|\s+)/;
+const TIME_SEPARATOR = /\s+[-–—]+(?:\s+|$)(?!.*\s[-–—]+(?:\s|$))/;
+
+export type WordKind = 'name' | 'extension' | 'location' | 'time' | 'transition';
+
+export const speakerIn = (cue: Node): string => speakerOf(toParagraph(cue));
+
+/** A heading's location, and its time of day if the dash before it has been typed. */
+export function splitHeading(rest: string): [location: string, time?: string] {
+  return rest.split(TIME_SEPARATOR) as [string, string?];
+}
+
+function wordsIn(block: Node): (readonly [WordKind, string])[] {
+  const text = (): string => block.textContent.trim().toUpperCase();
+  switch (attrsOf(block).style) {
+    case 'character':
+      return [
+        ['name', speakerIn(block)],
+        ...(text().match(/\([^()]+\)/g) ?? []).map((word) => ['extension', word] as const),
+      ];
+    case 'scene-heading': {
+      if (!HEADING_START.test(text())) return [];
+      const [location, time = ''] = splitHeading(text().replace(HEADING_START, ''));
+      return [
+        ['location', location],
+        ['time', time],
+      ];
+    }
+    case 'transition':
+      return [['transition', text()]];
+    default:
+      return [];
+  }
+}
+
+function tally(blocks: readonly Node[]): Record<WordKind, Map<string, number>> {
+  const counts = { name: new Map(), extension: new Map(), location: new Map(), time: new Map(), transition: new Map() };
+  for (const [kind, word] of blocks.flatMap(wordsIn)) {
+    if (word !== '') counts[kind].set(word, (counts[kind].get(word) ?? 0) + 1);
+  }
+  return counts;
+}
+
+const groupTally = memoizeByIdentity((group: Node) => tally(group.children));
+
+/** The words of one kind that the script uses outside the paragraph being typed, the commonest first. */
+export function usedWords(doc: Node, kind: WordKind, typing: Node): string[] {
+  const counts = new Map<string, number>();
+  for (const group of doc.children) {
+    for (const [word, count] of groupTally(group)[kind]) counts.set(word, (counts.get(word) ?? 0) + count);
+  }
+  for (const [word, count] of tally([typing])[kind]) counts.set(word, counts.get(word)! - count);
+  return [...counts]
+    .filter(([, count]) => count > 0)
+    .sort((a, b) => b[1] - a[1])
+    .map(([word]) => word);
+}

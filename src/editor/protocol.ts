@@ -1,0 +1,113 @@
+import type { Splice } from '@/core/editing/patch';
+import type { DocumentKind } from '@/core/model/document';
+import type { FontKey, Marks, Paragraph } from '@/core/model/paragraph';
+import type { Place, TextPoint, TextRange } from '@/core/model/place';
+import type { ImageAsset, Language } from '@/core/model/project';
+import type { StyleSheet } from '@/core/model/styles';
+import type { Frame } from '@/core/pages/geometry';
+import type { Palette, Scheme } from '@/theme/palette';
+
+/** All that the editor knows besides the text. */
+export interface Setting {
+  readonly kind: DocumentKind;
+  readonly sheet: StyleSheet;
+  readonly frame: Frame;
+  readonly language: Language;
+  /** The chapter heading above the text, if the document prints one. */
+  readonly title: string | null;
+  readonly images: readonly ImageAsset[];
+  readonly comments: readonly { readonly id: string; readonly resolved: boolean }[];
+  /** The scene ids that the project's other documents hold. */
+  readonly takenSceneIds: readonly string[];
+  readonly scheme: Scheme;
+  readonly colors: Palette;
+  readonly textScale: number;
+  readonly styleNames: Readonly<Record<string, string>>;
+  readonly labels: Readonly<Record<'text' | 'rename' | 'image' | 'dual' | 'pageBreak', string>>;
+}
+
+export type ToggledMark = 'bold' | 'italic' | 'underline' | 'omitted';
+export type ToggledAttribute = 'dual' | 'centered' | 'pageBreak';
+
+/** What keys, the bar and the menus can all ask for. */
+export type EditorCommand =
+  | { readonly name: 'undo' | 'redo' | 'sceneBreak' }
+  | { readonly name: 'cycle'; readonly step: 1 | -1 }
+  | { readonly name: 'setStyle'; readonly style: string }
+  | { readonly name: 'toggleMark'; readonly mark: ToggledMark }
+  | { readonly name: 'setMark'; readonly mark: 'font'; readonly value: FontKey | null }
+  | { readonly name: 'setMark'; readonly mark: 'sizePt'; readonly value: number | null }
+  | { readonly name: 'setMark'; readonly mark: 'color'; readonly value: string | null }
+  | { readonly name: 'toggleAttribute'; readonly attribute: ToggledAttribute }
+  | { readonly name: 'insertImage'; readonly imageId: string }
+  | { readonly name: 'complete'; readonly index: number };
+
+/** The state of the bar's controls. */
+export interface Format {
+  readonly style: string;
+  readonly marks: Marks;
+  readonly attributes: Readonly<Record<ToggledAttribute, boolean>>;
+  readonly canUndo: boolean;
+  readonly canRedo: boolean;
+  readonly suggestions: readonly string[];
+  /** The suggestion that Return would take, or -1. */
+  readonly chosen: number;
+}
+
+export interface Selected extends TextRange {
+  readonly text: string;
+}
+
+/** Something drawn over the text, and never part of it. */
+export interface Annotation extends Place {
+  readonly kind: 'page' | 'match' | 'current-match' | 'continued' | 'left-column' | 'right-column';
+  readonly label?: string;
+}
+
+export type AnnotationLayer = 'pages' | 'matches';
+
+/** What a key in the text asks of the screen around it. */
+export type Request = 'find' | 'goToPage' | 'comment' | 'rename' | 'leave';
+
+/**
+ * The editor counts the versions of its text. It applies a patch only to the version that the patch names; otherwise
+ * its own newer patch is already on the way, and the app rebases that and sends what is then left.
+ */
+export type ToEditor =
+  | {
+      readonly type: 'open';
+      readonly version: number;
+      readonly paragraphs: readonly Paragraph[];
+      readonly setting: Setting;
+      readonly place: Place;
+      readonly focus: boolean;
+    }
+  | { readonly type: 'setting'; readonly setting: Setting }
+  | { readonly type: 'patch'; readonly base: number; readonly splices: readonly Splice[] }
+  | {
+      readonly type: 'annotate';
+      readonly base: number;
+      readonly layer: AnnotationLayer;
+      readonly annotations: readonly Annotation[];
+    }
+  | { readonly type: 'command'; readonly command: EditorCommand }
+  | { readonly type: 'goTo'; readonly place: Place; readonly focus: boolean }
+  /** Gives a change made by the app its turn in the editor's undo history. */
+  | { readonly type: 'recordChange'; readonly id: number }
+  | { readonly type: 'image'; readonly id: string; readonly uri: string }
+  | { readonly type: 'flush'; readonly id: number }
+  | { readonly type: 'focus' }
+  | { readonly type: 'blur' };
+
+export type FromEditor =
+  | { readonly type: 'ready' }
+  | { readonly type: 'patch'; readonly base: number; readonly splices: readonly Splice[] }
+  | { readonly type: 'applied'; readonly base: number }
+  | { readonly type: 'flushed'; readonly id: number; readonly selected: Selected }
+  | { readonly type: 'format'; readonly format: Format }
+  | { readonly type: 'caret'; readonly point: TextPoint; readonly commentIds: readonly string[] }
+  | { readonly type: 'revertChange'; readonly id: number; readonly undone: boolean }
+  | { readonly type: 'needImage'; readonly id: string }
+  | { readonly type: 'request'; readonly request: Request };
+
+export type Send = (message: FromEditor) => void;

@@ -1,0 +1,22 @@
+import type { EditorView } from 'prosemirror-view';
+
+/** Groups near a new place get their real heights over the next frames, which moves it. */
+const SETTLING_FRAMES = 3;
+const RESTING_HEIGHT = 0.3;
+
+/** The room kept between the caret and the edges of the text's window. */
+export const CARET_MARGIN = { top: 24, bottom: 56, left: 0, right: 0 };
+
+/** Scrolls the selection to a third of the way down. Unlike ProseMirror's own scrolling, it needs no focus. */
+export function revealSelection(view: EditorView, scroller: HTMLElement, frames: number = SETTLING_FRAMES): void {
+  if (view.isDestroyed) return;
+  const window = scroller.getBoundingClientRect();
+  const offset = view.coordsAtPos(view.state.selection.from).top - window.top - window.height * RESTING_HEIGHT;
+  scroller.scrollTop += offset;
+  if (frames > 0) requestAnimationFrame(() => revealSelection(view, scroller, frames - 1));
+}
+
+/** When the keyboard or a sheet takes room, lifts the caret clear of it. */
+export function keepCaretClear(view: EditorView): void {
+  if (view.hasFocus()) view.dispatch(view.state.tr.scrollIntoView());
+}

@@ -1,0 +1,76 @@
+import { findStyle, type ParagraphStyle } from '@/core/model/styles';
+import { POINTS_PER_PIXEL, SCRIPT_PITCH } from '@/core/pages/geometry';
+
+import type { Setting } from '../protocol';
+import { fontStack } from './fontStacks';
+import type { Layout } from './layout';
+
+const quoted = (text: string): string => `"${CSS.escape(text)}"`;
+
+/** Screens need more air than six lines to the inch, and phones less than double spacing. */
+function lineHeight({ lineSpacing }: ParagraphStyle, isScript: boolean, { isSheet }: Layout): number {
+  if (isScript) return (isSheet ? 1.15 : 1.3) * lineSpacing;
+  return isSheet ? Math.max(1.15 * lineSpacing, 1.35) : 1.45 + 0.2 * (lineSpacing - 1);
+}
+
+function declarations(style: ParagraphStyle, { kind }: Setting, layout: Layout): string {
+  const isScript = kind === 'screenplay';
+  // A printed script advances 7 pt a letter at 12 pt, a little less than its fonts do.
+  const isTracked = isScript && (style.font === 'courier-prime' || style.font === 'cousine');
+  return `
+    font: ${style.italic ? 'italic' : 'normal'} ${style.bold ? 700 : 400}
+      ${style.sizePt * layout.point}px / ${lineHeight(style, isScript, layout)} ${fontStack(style.font)};
+    font-kerning: none;
+    font-variant-ligatures: none;
+    letter-spacing: ${isTracked ? `calc(${SCRIPT_PITCH}em - 1ch)` : '0'};
+    text-align: ${style.alignment};
+    text-decoration: ${style.underline ? 'underline' : 'none'};
+    text-transform: ${style.allCaps ? 'uppercase' : 'none'};
+    --left: ${style.leftIndentIn};
+    --right: ${style.rightIndentIn};
+    --first: ${style.firstLineIndentIn};
+    --before: ${style.spaceBeforeLines};`;
+}
+
+/** The rules that come from the project and the theme, for the editor that `scope` selects. */
+export function documentCss(scope: string, setting: Setting, layout: Layout): string {
+  const { sheet, colors, comments, images, labels, scheme } = setting;
+  const [plain] = sheet.styles;
+  const fontSize = plain.sizePt * layout.point;
+  const line = fontSize * lineHeight(plain, setting.kind === 'screenplay', layout);
+  const lettersPerLine = (layout.width - layout.leftMargin - layout.rightMargin) / (fontSize * 0.55);
+  const openComments = comments.filter(({ resolved }) => !resolved);
+
+  return [
+    `${scope} {
+      ${Object.entries(colors)
+        .map(([role, color]) => `--${role}: ${color};`)
+        .join(' ')}
+      color-scheme: ${scheme};
+      --width: ${layout.width}px;
+      --left-margin: ${layout.leftMargin}px;
+      --right-margin: ${layout.rightMargin}px;
+      --point: ${layout.point}px;
+      --inch: ${layout.inch}px;
+      --blank-line: ${fontSize * (layout.isSheet ? 1.15 : 1)}px;
+      --paragraph-guess: ${line * 0.6 + fontSize * plain.spaceBeforeLines * 0.6}px;
+      --character-guess: ${line / lettersPerLine}px;
+      --dual-label: ${quoted(labels.dual)};
+      --page-break-label: ${quoted(labels.pageBreak)};
+    }`,
+    `${scope} :where(p) { ${declarations(plain, setting, layout)} }`,
+    ...sheet.styles.map(
+      (style) => `${scope} :where([data-style=${quoted(style.key)}]) { ${declarations(style, setting, layout)} }`,
+    ),
+    `${scope} :where(.chapter-title) { ${declarations(findStyle(sheet, 'chapter-heading'), setting, layout)} }`,
+    `${scope} [data-color] { color: var(--${scheme}) }`,
+    ...images.map(
+      ({ id, width, height }) =>
+        `${scope} [data-image=${quoted(id)}] { width: ${width * POINTS_PER_PIXEL * layout.point}px; aspect-ratio: ${width / height} }`,
+    ),
+    ...openComments.map(
+      ({ id }) =>
+        `${scope} [data-comment=${quoted(id)}] { background: var(--wash); box-shadow: 0 1.5px var(--accent) }`,
+    ),
+  ].join('\n');
+}

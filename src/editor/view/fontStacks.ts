@@ -1,0 +1,20 @@
+import type { FontKey } from '@/core/model/paragraph';
+
+export const FONT_NAMES: Readonly<Record<FontKey, string>> = {
+  'courier-prime': 'Courier Prime',
+  tinos: 'Tinos',
+  arimo: 'Arimo',
+  cousine: 'Cousine',
+};
+
+/** Cousine has the Greek and Cyrillic that Courier Prime lacks, at the same width. */
+const FALLBACKS: Readonly<Record<FontKey, string>> = {
+  'courier-prime': 'Cousine, Courier, monospace',
+  tinos: 'serif',
+  arimo: 'sans-serif',
+  cousine: 'monospace',
+};
+
+export function fontStack(font: FontKey): string {
+  return `'${FONT_NAMES[font]}', ${FALLBACKS[font]}`;
+}

@@ -1,0 +1,42 @@
+import uniqueId from 'lodash/uniqueId';
+
+import type { Setting } from '../protocol';
+import { documentCss } from './documentCss';
+import { layoutFor } from './layout';
+
+/** The scrolling desk, and the sheet on it that holds the title and the text. */
+export interface Surface {
+  readonly scroller: HTMLElement;
+  readonly sheet: HTMLElement;
+  /** Fits the sheet to the setting and the room there is. Says whether that changed anything. */
+  draw(setting: Setting): boolean;
+}
+
+export function createSurface(parent: HTMLElement, onRename: () => void): Surface {
+  const scroller = parent.appendChild(document.createElement('div'));
+  const rules = scroller.appendChild(document.createElement('style'));
+  const sheet = scroller.appendChild(document.createElement('div'));
+  const title = sheet.appendChild(document.createElement('button'));
+  // In a browser, the editors of the screens below this one share its document.
+  const scope = uniqueId('editor-');
+  scroller.className = `foolscap-editor ${scope}`;
+  sheet.className = 'sheet';
+  title.className = 'chapter-title';
+  title.addEventListener('click', onRename);
+
+  return {
+    scroller,
+    sheet,
+    draw(setting) {
+      title.style.display = setting.title === null ? 'none' : '';
+      title.textContent = setting.title;
+      title.title = setting.labels.rename;
+      const layout = layoutFor(scroller.clientWidth || window.innerWidth, setting);
+      const css = documentCss(`.${scope}`, setting, layout);
+      if (css === rules.textContent) return false;
+      scroller.classList.toggle('on-sheet', layout.isSheet);
+      rules.textContent = css;
+      return true;
+    },
+  };
+}
