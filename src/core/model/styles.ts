@@ -51,6 +51,8 @@ export interface Continuations {
   readonly atPageBreaks: boolean;
   /** Whether a character who speaks again after action gains the `continued` mark. */
   readonly afterAction: boolean;
+  /** Action and speeches split at any line, not only where a sentence ends. */
+  readonly splitsAtLines?: true;
 }
 
 export interface StyleSheet {

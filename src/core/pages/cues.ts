@@ -2,12 +2,13 @@ import { isPrinted } from '../model/elements';
 import { memoizeByIdentity } from '../model/memoize';
 import { plainText, type Paragraph } from '../model/paragraph';
 import { printedRuns } from '../model/printed';
+import { speakerOf } from '../model/speaker';
 import { findStyle, type StyleSheet } from '../model/styles';
 import { scriptRole } from './roles';
 
 const cueOf = memoizeByIdentity((paragraph: Paragraph) => {
   const text = plainText({ runs: printedRuns(paragraph, true) }).replace(/’/g, "'");
-  return { text, name: text.split('(')[0].trim(), isVoiceOver: /\(\s*V\.?\s*O\.?\s*\)/.test(text) };
+  return { text, name: speakerOf(paragraph).replace(/’/g, "'"), isVoiceOver: /\(\s*V\.?\s*O\.?\s*\)/.test(text) };
 });
 
 /** Whether the writer has already marked this cue as continued. */
@@ -18,7 +19,7 @@ export function saysContinued(cue: Paragraph, { continuations }: StyleSheet): bo
 }
 
 /**
- * Whether the cue at `index` gains (CONT'D): its character spoke last in this scene, before some action.
+ * Whether the cue at `index` gains (CONT'D): its character was the last to speak in this scene.
  * `paragraphAt` gives the script's paragraphs, and nothing before the first.
  */
 export function gainsContinued(

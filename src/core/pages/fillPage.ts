@@ -84,10 +84,9 @@ function resume(typesetter: Typesetter, { cue, index }: Cursor): Piece | undefin
   return block && { index, block, lines: block.lines, top: -markRoom(typesetter.frame.top) };
 }
 
-/** Space before is dropped at the top of a page, except a chapter's drop and a script's empty paragraph. */
-function roomAtTop(block: Block, { isScript, frame }: Typesetter): number {
-  const room = isScript && isBlank(block) ? block.setting.spaceBefore : block.setting.drop;
-  return room + block.lines[0].height > frame.height ? 0 : room;
+/** Space before is dropped at the top of a page. Only a chapter's heading stands lower, if it can. */
+function roomAtTop({ setting, lines }: Block, height: number): number {
+  return setting.drop + lines[0].height > height ? 0 : setting.drop;
 }
 
 /** Fills one page from `start`, below `firstTop` points that something else has taken. */
@@ -105,7 +104,7 @@ export function fillPage(flow: Flow, start: Cursor, firstTop: number): FilledPag
     if (above && setting.opensPage) return finish(typesetter, units, resumption, { index, offset: 0, cue });
     const offset = above ? 0 : start.offset;
     const lines = offset > 0 ? wrap(block.shaped, setting, offset, height) : block.lines;
-    const top = y + (above ? setting.spaceBefore : y > 0 || offset > 0 ? 0 : roomAtTop(block, typesetter));
+    const top = y + (above ? setting.spaceBefore : y > 0 || offset > 0 ? 0 : roomAtTop(block, height));
     const dual =
       setting.role === 'cue' && offset === 0 ? dualDialogueAt(flow, index, above ? height : height - top) : undefined;
     const columns = dual?.pieces.map((piece) => ({ ...piece, top: top + piece.top }));

@@ -45,16 +45,19 @@ function splitInside(flow: Flow, units: readonly Unit[], at: number, limit: numb
   const goingOver = isSpokenBelow(flow, unit) ? 0 : FEWEST_LINES;
   const count = Math.min(linesAbove(unit, limit), lines.length - goingOver);
   const fewest = Math.max(1, FEWEST_LINES - spokenAbove(units, at));
+  if (count < fewest) return undefined;
+  const atLine = { unit: at, lines: lines.slice(0, count) };
+  const { frame, sheet } = flow.typesetter;
+  if (sheet.continuations.splitsAtLines) return count < lines.length ? atLine : undefined;
   const sentence = lastSentenceEnd(unit, count);
   if (sentence && sentence.line + 1 >= fewest) {
     const { line, end, next } = sentence;
     return { unit: at, lines: [...lines.slice(0, line), { ...lines[line], end, next }] };
   }
   // The next page would not help a sentence that is taller than a page.
-  const { height } = flow.typesetter.frame;
-  if (count < fewest || heightOf(lines) <= height) return undefined;
-  const onFreshPage = lastSentenceEnd(unit, linesAbove({ ...unit, top: 0 }, height));
-  return onFreshPage && onFreshPage.line >= count ? undefined : { unit: at, lines: lines.slice(0, count) };
+  if (heightOf(lines) <= frame.height) return undefined;
+  const onFreshPage = lastSentenceEnd(unit, linesAbove({ ...unit, top: 0 }, frame.height));
+  return onFreshPage && onFreshPage.line >= count ? undefined : atLine;
 }
 
 function mayOpenPage(flow: Flow, units: readonly Unit[], at: number): boolean {
