@@ -3,6 +3,8 @@ import '@/theme/global.css';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { CrashBoundary } from '@/components/storage/CrashBoundary';
+import { StorageNotices } from '@/components/storage/StorageNotices';
 import { ScreenStack } from '@/components/ui/layout/ScreenStack';
 import { ToastHost } from '@/components/ui/layout/ToastHost';
 import { useStartUp } from '@/hooks/useStartUp';
@@ -19,7 +21,10 @@ export default function RootLayout(): ReactElement | null {
         <AppearanceProvider>
           <LibraryProvider>
             <SyncProvider>
-              <ScreenStack />
+              <StorageNotices />
+              <CrashBoundary>
+                <ScreenStack />
+              </CrashBoundary>
             </SyncProvider>
           </LibraryProvider>
           <ToastHost />

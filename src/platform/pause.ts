@@ -6,7 +6,7 @@ const SLICE_MS = 30;
 export function createPause(onProgress: (progress: number) => void, signal: AbortSignal): Pause {
   let sliceStart = Date.now();
   return async (progress) => {
-    if (Date.now() - sliceStart >= SLICE_MS) {
+    if (!signal.aborted && Date.now() - sliceStart >= SLICE_MS) {
       onProgress(progress);
       await new Promise((resolve) => setTimeout(resolve));
       sliceStart = Date.now();

@@ -4,6 +4,9 @@ import type { ReactElement } from 'react';
 import { ProjectGate } from '@/components/project/ProjectGate';
 import { ScreenStack } from '@/components/ui/layout/ScreenStack';
 
+// Back from a screen that was opened directly leads to the outline.
+export const unstable_settings = { anchor: '(tabs)' };
+
 export default function ProjectLayout(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
