@@ -6,8 +6,8 @@ import { create, type Font } from 'fontkit';
 import { FONT_FACES, fontFile, type FontFace } from '../src/core/pages/faces';
 
 const OUTPUT = 'src/core/pages/metrics.json';
-// Hebrew is left to the system, which orders it from right to left; the rest of these draw nothing.
-const LEFT_OUT = /[\p{Script=Hebrew}\p{C}\p{Zl}\p{Zp}\p{Default_Ignorable_Code_Point}]/u;
+// These draw nothing.
+const LEFT_OUT = /[\p{C}\p{Zl}\p{Zp}\p{Default_Ignorable_Code_Point}]/u;
 const LAST_CODE = 0xffff;
 
 function measure(face: FontFace): object {

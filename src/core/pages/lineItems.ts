@@ -34,10 +34,9 @@ export function addLine(items: PageItem[], shaped: Shaped, line: Line, left: num
     const x = left + pen.x;
     walkSpan(shaped, span, pen, line.end, Infinity);
     const width = left + pen.x - x;
-    if (pen.offset > from && (kind === 'glyphs' || kind === 'system')) {
+    if (pen.offset > from && kind !== 'tab' && kind !== 'hidden') {
       const text = shaped.text.slice(from, pen.offset);
-      const needsSystemFont = kind === 'system';
-      items.push({ kind: 'text', x, y, width, text, face, sizePt, tracking, color, needsSystemFont });
+      items.push({ kind: 'text', x, y, width, text, face, sizePt, tracking, color, drawing: kind });
     }
     if (underline && width > 0) {
       const height = sizePt * UNDERLINE_WEIGHT;

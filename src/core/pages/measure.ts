@@ -41,7 +41,7 @@ export function walkSpan(shaped: Shaped, span: Span, pen: Pen, to: number, room:
     const count = Math.max(0, Math.min(end - offset, Math.floor((room - x) / span.step)));
     offset += count;
     x += count * span.step;
-  } else if (span.kind === 'glyphs') {
+  } else if (span.kind === 'glyphs' || span.kind === 'reversed') {
     const { text } = shaped;
     const { advances } = metricsOf(span.face);
     const { sizePt } = span.look;

@@ -13,8 +13,8 @@ export interface TextItem {
   readonly tracking: number;
   /** `#rrggbb`; black when absent. */
   readonly color: string | undefined;
-  /** No bundled font has these characters, so only the HTML painter can draw them. */
-  readonly needsSystemFont: boolean;
+  /** `reversed` text runs from right to left. No bundled font has `system` text, so only the HTML painter draws it. */
+  readonly drawing: 'glyphs' | 'reversed' | 'system';
 }
 
 interface Rectangle {
@@ -75,7 +75,7 @@ export function uncoveredCharacters(pages: readonly Page[]): string[] {
   const characters = new Set<string>();
   for (const { items } of pages) {
     for (const item of items) {
-      if (item.kind !== 'text' || !item.needsSystemFont) continue;
+      if (item.kind !== 'text' || item.drawing !== 'system') continue;
       for (const character of item.text.replace(/[ -@\u200c\u200d\ufe0e\ufe0f]/g, '')) characters.add(character);
     }
   }

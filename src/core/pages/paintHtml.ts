@@ -26,7 +26,7 @@ const PAGE_RULES =
 const px = (points: number): string => `${Math.round((points / POINTS_PER_PIXEL) * 1000) / 1000}px`;
 const classOf = (face: FontFace): string => `face-${face.replace('/', '-')}`;
 
-function textHtml({ x, y, width, text, face, sizePt, tracking, color, needsSystemFont }: TextItem): string {
+function textHtml({ x, y, width, text, face, sizePt, tracking, color, drawing }: TextItem): string {
   const { ascent, descent } = FONT_HEIGHTS[fontOf(face)];
   // Browsers round a font's ascent and descent to whole pixels.
   const whole = (ems: number): number => Math.round((ems * sizePt) / POINTS_PER_PIXEL) * POINTS_PER_PIXEL;
@@ -34,8 +34,9 @@ function textHtml({ x, y, width, text, face, sizePt, tracking, color, needsSyste
   style += `;line-height:${px(whole(ascent) + whole(descent))}`;
   if (tracking !== 0) style += `;letter-spacing:${px(tracking)}`;
   if (color) style += `;color:${escape(color)}`;
-  if (needsSystemFont) style += `;width:${px(width)}`;
-  return `<div class="${classOf(face)}"${needsSystemFont ? ' dir="auto"' : ''} style="${style}">${escape(text)}</div>`;
+  if (drawing === 'reversed') style += ';direction:rtl;unicode-bidi:bidi-override';
+  if (drawing === 'system') style += `;width:${px(width)};unicode-bidi:plaintext`;
+  return `<div class="${classOf(face)}" style="${style}">${escape(text)}</div>`;
 }
 
 function itemHtml(item: PageItem, images: PaintOptions['images']): string {

@@ -21,7 +21,7 @@ function paintPage(
   pdf: PDFKit.PDFDocument,
   page: Page,
   fonts: ReadonlyMap<FontFace, PdfFont>,
-  drawImage: (id: string, x: number, y: number, size: { width: number; height: number }) => void,
+  images: PaintOptions['images'],
 ): void {
   let content = '';
   let color = BLACK;
@@ -29,13 +29,15 @@ function paintPage(
   let sizePt = 0;
   let tracking = 0;
   const flush = (): void => {
-    pdf.addContent(encoder.encode(content) as unknown as string);
+    pdf.page.content.write(encoder.encode(content));
     content = '';
   };
   for (const item of page.items) {
     if (item.kind === 'image') {
       flush();
-      drawImage(item.imageId, item.x, item.y, { width: item.width, height: item.height });
+      const { imageId, x, y, width, height } = item;
+      const image = images.get(imageId);
+      if (image) pdf.image(image as PDFKit.Mixins.ImageSrc, x, y, { width, height });
       continue;
     }
     if ((item.color ?? BLACK) !== color) content += fillColor((color = item.color ?? BLACK));
@@ -48,7 +50,8 @@ function paintPage(
     if (item.face !== face || item.sizePt !== sizePt) content += `/${font.useOnPage()} ${number(item.sizePt)} Tf `;
     if (item.tracking !== tracking) content += `${item.tracking.toFixed(4)} Tc `;
     ({ face, sizePt, tracking } = item);
-    content += `1 0 0 -1 ${number(item.x)} ${number(item.y)} Tm <${font.encode(item.text)}> Tj ET\n`;
+    const text = item.drawing === 'reversed' ? [...item.text].reverse().join('') : item.text;
+    content += `1 0 0 -1 ${number(item.x)} ${number(item.y)} Tm(${font.encode(text)})Tj ET\n`;
   }
   flush();
 }
@@ -71,14 +74,10 @@ export async function paintPdf(pages: readonly Page[], options: PaintOptions): P
   const files = await Promise.all(faces.map((face) => options.loadFont(face)));
   const fonts = new Map(faces.map((face, index) => [face, embedFont(pdf, files[index])]));
   const bytes = toBytes(pdf);
-  const drawImage: Parameters<typeof paintPage>[3] = (id, x, y, size) => {
-    const image = options.images.get(id);
-    if (image) pdf.image(image as PDFKit.Mixins.ImageSrc, x, y, size);
-  };
   for (const [index, page] of pages.entries()) {
     if (isPauseDue(index)) await options.pause(index / pages.length);
     pdf.addPage({ size: [page.width, page.height], margin: 0 });
-    paintPage(pdf, page, fonts, drawImage);
+    paintPage(pdf, page, fonts, options.images);
     for (const title of page.bookmarks) pdf.outline.addItem(title);
   }
   pdf.end();

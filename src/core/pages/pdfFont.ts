@@ -12,8 +12,14 @@ interface EmbeddedFont {
 export interface PdfFont {
   /** Makes the font a resource of the current page, and returns its name there. */
   useOnPage(): string;
-  /** The text as the digits of a PDF hexadecimal string. */
+  /** The text as the inside of a PDF string, in ASCII. */
   encode(text: string): string;
+}
+
+/** A byte as a PDF string holds it. Line ends, brackets and the backslash need escapes too. */
+function escaped(byte: number): string {
+  const character = String.fromCharCode(byte);
+  return byte > 0x7f || '\r\n()\\'.includes(character) ? `\\${byte.toString(8).padStart(3, '0')}` : character;
 }
 
 /** Embeds a font, and looks each character's glyph up once. pdfkit's own `text()` shapes every word, four times slower. */
@@ -28,7 +34,7 @@ export function embedFont(pdf: PDFKit.PDFDocument, bytes: Uint8Array): PdfFont {
     embedded.widths[id] = glyph.advanceWidth * embedded.scale;
     // Two characters may share a glyph, as the space and the no-break space do. A search wants the plainer one.
     embedded.unicode[id] = [Math.min(code, embedded.unicode[id]?.[0] ?? code)];
-    return (codes[code] = id.toString(16).padStart(4, '0'));
+    return (codes[code] = escaped(id >> 8) + escaped(id & 0xff));
   }
 
   return {
@@ -37,12 +43,12 @@ export function embedFont(pdf: PDFKit.PDFDocument, bytes: Uint8Array): PdfFont {
       return embedded.id;
     },
     encode(text) {
-      let digits = '';
+      let encoded = '';
       for (let index = 0; index < text.length; index++) {
         const code = text.charCodeAt(index);
-        digits += codes[code] ?? include(code);
+        encoded += codes[code] ?? include(code);
       }
-      return digits;
+      return encoded;
     },
   };
 }

@@ -19,7 +19,8 @@ export interface TextFormat {
 export interface Span {
   readonly start: number;
   end: number;
-  readonly kind: 'glyphs' | 'system' | 'tab' | 'hidden';
+  /** `reversed` glyphs run from right to left. `system` characters are in no bundled font. */
+  readonly kind: 'glyphs' | 'reversed' | 'system' | 'tab' | 'hidden';
   readonly face: FontFace;
   readonly tracking: number;
   /** The advance of every character in points, or 0 when they differ. */
@@ -55,9 +56,11 @@ const SCRIPT_BASELINE = 0.75;
 const UNCOMMON = /[^\n -~\u00a0-\u00ac\u00ae-\u00ff\u0152\u0153\u2013\u2014\u2018\u2019\u201c\u201d\u2026]/;
 const INVISIBLE = /[\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
 const JOINER = /[\u200c\u200d\ufe0e\ufe0f]/;
-const NEUTRAL = /^[ -@]+$/;
+const HEBREW = /[\u0591-\u05f4\ufb1d-\ufb4f]/;
+/** What may stand between two words of one phrase. Digits and brackets keep their order only if the system draws them. */
+const BETWEEN_WORDS: Partial<Record<Span['kind'], RegExp>> = { system: /^[ -@]+$/, reversed: /^[ !"',.:;?-]+$/ };
 
-/** The same length as its input but for composed accents. */
+/** Composes accents, and makes every kind of line break a plain one. */
 export function normalized(text: string): string {
   return text
     .normalize('NFC')
@@ -83,32 +86,38 @@ function glyphSpan(start: number, end: number, face: FontFace, advance: number, 
   return { start, end, kind: 'glyphs', face, step, tracking: step && step - advance * look.sizePt, look };
 }
 
-/** Adds a run character by character, each in the first face that has it. */
-function addMixedRun(spans: Span[], text: string, offset: number, faces: FontFace[], cell: number, look: Look): void {
-  const first = spans.length;
+/** The span of one character, in the first face that has it. */
+function characterSpan(character: string, faces: FontFace[], cell: number, look: Look): Span {
+  const code = (character === '\n' ? ' ' : character).charCodeAt(0);
+  const face = faces.find((each) => metricsOf(each).advances[code] !== undefined);
+  if (face && !HEBREW.test(character)) return glyphSpan(0, 1, face, metricsOf(face).advances[code]!, cell, look);
+  const kind = face ? 'reversed' : character === '\t' ? 'tab' : INVISIBLE.test(character) ? 'hidden' : 'system';
+  return { start: 0, end: 1, kind, face: face ?? faces[0], step: 0, tracking: 0, look };
+}
+
+function isAlike(a: Span | undefined, b: Span): boolean {
+  return a?.kind === b.kind && a.face === b.face && a.tracking === b.tracking && a.step === b.step;
+}
+
+/** The spans of a run that needs more than its own face. It starts at `offset` in its paragraph. */
+function mixedSpans(text: string, offset: number, faces: FontFace[], cell: number, look: Look): Span[] {
+  const spans: Span[] = [];
+  const known = new Map<string, Span>();
   for (let index = 0; index < text.length; index++) {
     const character = text[index];
-    const start = offset + index;
-    const code = (character === '\n' ? ' ' : character).charCodeAt(0);
-    const face = faces.find((each) => metricsOf(each).advances[code] !== undefined);
-    let last = spans.length > first ? spans[spans.length - 1] : undefined;
-    let span: Span;
-    if (face) span = glyphSpan(start, start + 1, face, metricsOf(face).advances[code]!, cell, look);
-    else {
-      const isHidden = INVISIBLE.test(character) && !(last?.kind === 'system' && JOINER.test(character));
-      const kind = character === '\t' ? 'tab' : isHidden ? 'hidden' : 'system';
-      span = { start, end: start + 1, kind, face: faces[0], step: 0, tracking: 0, look };
+    let span = known.get(character);
+    if (!span) known.set(character, (span = characterSpan(character, faces, cell, look)));
+    // The spaces of a phrase stay inside its span, or its words could not be put in order.
+    const between = BETWEEN_WORDS[span.kind];
+    if (between && isAlike(spans[spans.length - 2], span)) {
+      if (between.test(text.slice(spans[spans.length - 1].start - offset, index))) spans.pop();
     }
-    // Spaces and punctuation stay inside a phrase that the system draws, or it could not order its words.
-    const isInPhrase = span.kind === 'system' && spans.length > first + 1 && spans[spans.length - 2].kind === 'system';
-    if (isInPhrase && NEUTRAL.test(text.slice(last!.start - offset, index))) {
-      spans.pop();
-      last = spans[spans.length - 1];
-    }
-    const isAlike = last?.kind === span.kind && last.face === span.face && last.tracking === span.tracking;
-    if (isAlike && last!.step === span.step && span.kind !== 'tab') last!.end = span.end;
-    else spans.push(span);
+    const last = spans[spans.length - 1] as Span | undefined;
+    const end = offset + index + 1;
+    if (isAlike(last, span) || (last?.kind === 'system' && JOINER.test(character))) last!.end = end;
+    else spans.push({ ...span, start: end - 1, end });
   }
+  return spans;
 }
 
 /** Decides the face, the size and the advance of every character. */
@@ -126,7 +135,7 @@ export function shape(runs: readonly Run[], format: TextFormat): Shaped {
     if (UNCOMMON.test(run.text)) {
       const mixed = normalized(run.text);
       const faces = FALLBACKS[font].map((each) => faceOf(each, bold, italic));
-      addMixedRun(spans, mixed, text.length, faces, cell, look);
+      for (const span of mixedSpans(mixed, text.length, faces, cell, look)) spans.push(span);
       text += mixed;
     } else {
       spans.push(glyphSpan(text.length, text.length + run.text.length, face, pitch, cell, look));
