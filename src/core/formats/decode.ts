@@ -1,9 +1,19 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { legacyHookDecode, TextDecoder as FullDecoder } from '@exodus/bytes/encoding-lite.js';
 
 const ENCODINGS = ['utf-8', 'windows-1252', 'utf-16-le', 'utf-16-be'];
 
+/** jschardet asks the global decoder for Latin-1 and UTF-16, and the one on phones knows only UTF-8. */
+function completeGlobalDecoder(): void {
+  try {
+    new TextDecoder('latin1');
+  } catch {
+    globalThis.TextDecoder = FullDecoder;
+  }
+}
+
 /** The text of a file as people save it: without its BOM, with composed accents and with LF line ends. */
 export async function decodeText(bytes: Uint8Array): Promise<string> {
+  completeGlobalDecoder();
   // Loaded here, so that its megabyte stays out of the chunk that several readers share with the first screen.
   const { chardet } = await import('jschardet');
   // With the default `maxBytes`, an accent late in a long file is misread.
