@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/primitives/AppText';
-import { Chip } from '@/components/ui/primitives/Chip';
+import { Touchable } from '@/components/ui/primitives/Touchable';
 import { ordersDiffer } from '@/core/cards/arrange';
 import { memoizeByIdentity } from '@/core/model/memoize';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useProject } from '@/hooks/useProject';
 
 import type { Arranging } from './useArranging';
@@ -17,18 +18,38 @@ const isOutOfOrder = memoizeByIdentity(ordersDiffer);
 export function ArrangeNotice({ arranging }: { arranging: Arranging }): ReactElement | null {
   const { t } = useTranslation('cards');
   const unit = useStoryUnit();
+  const isWide = useIsWide();
   if (!useProject(isOutOfOrder)) return null;
+  const choices = [
+    { label: t(`arrange.${unit}.text`), onPress: arranging.arrangeText },
+    { label: t('arrange.cards'), onPress: arranging.arrangeCards },
+  ];
   return (
     <View
       role="status"
-      className="flex-row flex-wrap items-center justify-between gap-x-6 border-t border-edge bg-raised px-[18px] py-1"
+      className={`border-t border-edge bg-raised px-[18px] py-2 ${isWide ? 'flex-row items-center gap-6' : 'gap-1.5'}`}
     >
-      <AppText color="soft" className="shrink pt-1" style={{ fontSize: 13 }}>
+      <AppText color="soft" className={isWide ? 'flex-1' : 'text-center'} style={{ fontSize: 13 }}>
         {t(`arrange.${unit}.differs`)}
       </AppText>
-      <View className="shrink flex-row flex-wrap gap-x-2">
-        <Chip label={t(`arrange.${unit}.text`)} onPress={arranging.arrangeText} />
-        <Chip label={t('arrange.cards')} onPress={arranging.arrangeCards} />
+      <View className="flex-row gap-2">
+        {choices.map(({ label, onPress }, index) => (
+          <Touchable
+            key={label}
+            className={`justify-center rounded-2xl border py-1 ${index === 0 ? 'border-accent bg-wash' : 'border-outline'} ${isWide ? 'px-5' : 'flex-1 px-1.5'}`}
+            onPress={onPress}
+          >
+            <AppText
+              kind="chip"
+              color={index === 0 ? 'accent' : 'body'}
+              lower
+              className="text-center"
+              style={{ lineHeight: 18 }}
+            >
+              {label}
+            </AppText>
+          </Touchable>
+        ))}
       </View>
     </View>
   );

@@ -22,11 +22,17 @@ interface Props extends CardLabels {
   isCurrent?: boolean;
 }
 
+// A longer title, as most scene headings are, is set smaller and takes a line from the summary.
+const LONG_TITLE = 24;
+const WASH_ALPHA = { dark: '14', light: '0c' };
+
 export const CardFace = memo(function CardFace(props: Props): ReactElement {
   const { card, number, colorName, isLinked, measures, actions, onPress, height, isCurrent } = props;
   const { t } = useTranslation('cards');
-  const { colors, cardColors } = useTheme();
+  const { colors, cardColors, scheme } = useTheme();
   const tint = cardColors[card.color];
+  const hasSummary = card.summary !== '';
+  const isLong = card.title.length > LONG_TITLE;
   const footer = [isCurrent && t('current'), isLinked ? measures : t('notWritten')].filter(Boolean).join(' · ');
   return (
     <View style={styles.cell}>
@@ -35,7 +41,7 @@ export const CardFace = memo(function CardFace(props: Props): ReactElement {
         tiltId={card.id}
         style={[{ height }, isCurrent && { borderColor: colors.accent }]}
       >
-        <View style={[styles.wash, { backgroundColor: `${tint}${isCurrent ? '2e' : '14'}` }]}>
+        <View style={[styles.wash, { backgroundColor: `${tint}${isCurrent ? '2e' : WASH_ALPHA[scheme]}` }]}>
           <View style={[styles.bar, { backgroundColor: tint }]} />
         </View>
         <Touchable
@@ -51,15 +57,16 @@ export const CardFace = memo(function CardFace(props: Props): ReactElement {
             kind="card"
             color="heading"
             testID="card-title"
-            numberOfLines={card.summary === '' ? 4 : 2}
-            style={[styles.title, card.summary !== '' && { borderBottomWidth: 1, borderColor: `${tint}66` }]}
+            numberOfLines={hasSummary ? 2 + (isLong ? 1 : 0) : 5}
+            style={[styles.title, isLong && styles.longTitle]}
           >
             {card.title}
           </AppText>
-          <AppText kind="detail" color="soft" numberOfLines={3} style={styles.summary}>
+          <View style={[styles.rule, { backgroundColor: `${tint}66` }]} />
+          <AppText kind="detail" color="soft" numberOfLines={isLong && height ? 2 : 3} style={styles.summary}>
             {card.summary}
           </AppText>
-          <AppText kind="detail" color={isLinked ? 'accent' : 'muted'} numberOfLines={1}>
+          <AppText kind="detail" color={isLinked ? 'accent' : 'muted'} numberOfLines={1} style={styles.footer}>
             {footer}
           </AppText>
         </Touchable>
@@ -71,16 +78,17 @@ export const CardFace = memo(function CardFace(props: Props): ReactElement {
   );
 });
 
-export const CARD_GAP = 12;
-
 // Plain styles, because a drag that scrolls redraws a row of cards every few frames.
 const styles = StyleSheet.create({
-  cell: { padding: CARD_GAP / 2 },
+  cell: { padding: 6 },
   wash: { position: 'absolute', inset: 0, borderRadius: 15, overflow: 'hidden' },
   bar: { height: 7 },
   face: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 14, paddingTop: 18, paddingBottom: 12, borderRadius: 15 },
   caption: { marginRight: 28, fontSize: 11 },
-  title: { fontSize: 17, lineHeight: 21, paddingTop: 7, paddingBottom: 3, flexShrink: 0 },
+  title: { fontSize: 17, lineHeight: 21, marginTop: 7, flexShrink: 0 },
+  longTitle: { fontSize: 15, lineHeight: 19 },
+  rule: { height: 1, marginTop: 3 },
   summary: { flexGrow: 0, flexShrink: 1, marginTop: 6, marginBottom: 'auto', fontSize: 12.5 },
+  footer: { marginTop: 4, flexShrink: 0 },
   menu: { position: 'absolute', top: 4, right: 0 },
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,7 +10,7 @@ import { CurrentCardLine } from './CurrentCardLine';
 import { PanelHeading } from './PanelHeading';
 import { PanelList } from './PanelList';
 import { PanelSheet } from './PanelSheet';
-import { useCardActions } from './useCardActions';
+import { useCardActions, type GoToText } from './useCardActions';
 import { useCardLabels } from './useCardLabels';
 import { useCards } from './useCards';
 import { useCurrentCard } from './useCurrentCard';
@@ -21,12 +21,20 @@ const TYPING_REST_MS = 600;
 /** The cards on the writing screen: a column beside the text on a tablet, and a sheet under it on a phone. */
 export function CardsPanel({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation('cards');
-  const { placement, keyboardUp, goTo } = useWriting();
+  const { placement, keyboardUp, goTo, focus } = useWriting();
   const cards = useCards();
   const current = useCurrentCard();
   const facts = useStoryFacts(true, TYPING_REST_MS);
   const labelsOf = useCardLabels(cards, facts);
-  const [actions, task] = useCardActions(goTo);
+  const goToText = useCallback<GoToText>(
+    (place, isNew) => {
+      goTo(place);
+      // On a phone the keyboard would put the cards away while the writer is still looking through them.
+      if (isNew || placement === 'side') focus();
+    },
+    [goTo, focus, placement],
+  );
+  const [actions, task] = useCardActions(goToText);
   const [touched, setTouched] = useState<IndexCard>();
   const isShrunk = placement === 'sheet' && keyboardUp;
 

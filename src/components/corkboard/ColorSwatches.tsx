@@ -1,7 +1,7 @@
 import CheckGlyph from 'lucide-static/icons/check.svg';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/primitives/AppText';
 import { Icon } from '@/components/ui/primitives/Icon';
@@ -20,6 +20,7 @@ interface Props {
 export function ColorSwatches({ value, onChange }: Props): ReactElement {
   const { t } = useTranslation('cards');
   const { cardColors } = useTheme();
+  const { width } = useWindowDimensions();
   const colorName = useColorName();
   const choose = (color: CardColor): void => {
     haptics.select();
@@ -29,7 +30,12 @@ export function ColorSwatches({ value, onChange }: Props): ReactElement {
     <View>
       <AppText kind="caption">{`${t('editor.color')} · ${colorName(value)}`}</AppText>
       {/* Eight thumb-sized swatches need the gutters too on the narrowest phones. */}
-      <View role="radiogroup" aria-label={t('editor.color')} className="-mx-5 flex-row flex-wrap justify-evenly">
+      <View
+        role="radiogroup"
+        aria-label={t('editor.color')}
+        className="flex-row flex-wrap justify-between"
+        style={{ marginHorizontal: width < 390 ? -20 : -6 }}
+      >
         {CARD_COLORS.map((color) => (
           <Touchable
             key={color}

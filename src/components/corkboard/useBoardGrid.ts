@@ -4,7 +4,7 @@ const COLUMN_WIDTH = 225;
 const MOST_COLUMNS = 8;
 // A card's padding and rule, and its seven lines of text, which grow with the system's text size.
 const FRAME_HEIGHT = 54;
-const TEXT_HEIGHT = 127;
+const TEXT_HEIGHT = 128;
 
 /** Two across on a phone and more on a tablet, but one when the text is very large. */
 export function useBoardGrid(): { columns: number; cardHeight: number } {

@@ -29,7 +29,8 @@ export interface CardActions {
   addFromText(): void;
 }
 
-export type GoToText = (place: { documentId: string; paragraph: number }) => void;
+/** `isNew` says that the text was made just now, to be typed in. */
+export type GoToText = (place: { documentId: string; paragraph: number }, isNew: boolean) => void;
 
 /** What can be done to cards, on the board or beside the text. The actions keep their identity while `goTo` does. */
 export function useCardActions(goTo: GoToText): [CardActions, CardTask | undefined] {
@@ -57,8 +58,9 @@ export function useCardActions(goTo: GoToText): [CardActions, CardTask | undefin
         const card = project?.cards.find((other) => other.id === id);
         const passage = project && card && passageOf(project, card);
         if (!passage) return;
-        const isNewScene = passage.kind === 'scene' && project.documents !== before?.documents;
-        goTo({ documentId: passage.document.id, paragraph: passage.start + (isNewScene ? 1 : 0) });
+        const isNew = project.documents !== before?.documents;
+        const paragraph = passage.start + (isNew && passage.kind === 'scene' ? 1 : 0);
+        goTo({ documentId: passage.document.id, paragraph }, isNew);
       },
       addFromText() {
         let count = 0;

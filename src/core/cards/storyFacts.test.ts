@@ -46,5 +46,5 @@ test('the strip follows the text, with a gap where there is no card', () => {
 });
 
 test('eighths are written as in a breakdown', () => {
-  expect([1, 4, 8, 11, 16].map(formatEighths)).toEqual(['1/8', '4/8', '1', '1 3/8', '2']);
+  expect([1, 4, 8, 11, 16].map(formatEighths)).toEqual(['1/8', '4/8', '1', '1\u20023/8', '2']);
 });

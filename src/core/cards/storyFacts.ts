@@ -74,7 +74,7 @@ export const percentByColor = memoizeByIdentity((stretches: readonly Stretch[]):
   return new Map([...shares].sort((a, b) => b[1] - a[1]).map(([color, share]) => [color, Math.round(share * 100)]));
 });
 
-/** As a script breakdown writes it: "3/8", "2" or "1 4/8". */
+/** As a script breakdown writes it: "3/8", "2" or "1 4/8", with a wide space lest it read as 14/8. */
 export function formatEighths(eighths: number): string {
-  return [Math.floor(eighths / 8), eighths % 8 && `${eighths % 8}/8`].filter(Boolean).join(' ');
+  return [Math.floor(eighths / 8), eighths % 8 && `${eighths % 8}/8`].filter(Boolean).join('\u2002');
 }

@@ -2,6 +2,8 @@ import { useContext, type ReactElement, type ReactNode } from 'react';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
+import { useTheme } from '@/theme/useTheme';
+
 import { DragContext } from './dragState';
 import type { Point } from './slots';
 
@@ -24,6 +26,7 @@ interface Props {
 /** The copy that follows the finger. It is outside the list, whose cells are recycled as it scrolls. */
 export function LiftedItem({ grip: { finger, hold, lift }, isGrid, renderAt }: Props): ReactElement | null {
   const store = useContext(DragContext);
+  const { colors, shadows } = useTheme();
   const from = useStore(store, (drag) => drag?.from);
   const width = useStore(store, (drag) => drag?.slots.at(drag.from).width);
   const position = useAnimatedStyle(() => ({
@@ -35,11 +38,15 @@ export function LiftedItem({ grip: { finger, hold, lift }, isGrid, renderAt }: P
     ],
   }));
   if (from === undefined) return null;
+  // A tile brings its own surface, and a row may have none.
+  const raised = isGrid
+    ? { filter: `drop-shadow(${shadows.floating})` }
+    : { backgroundColor: colors.raised, borderRadius: 16, boxShadow: shadows.floating };
   return (
     <Animated.View
       aria-hidden
       testID="lifted-item"
-      style={[{ position: 'absolute', left: 0, top: 0, width, pointerEvents: 'none' }, position]}
+      style={[{ position: 'absolute', left: 0, top: 0, width, pointerEvents: 'none' }, raised, position]}
     >
       {renderAt(from)}
     </Animated.View>
