@@ -2,6 +2,7 @@ import { openSettings } from 'expo-linking';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { storageProblem } from '@/components/storage/storageProblem';
 import { showToast } from '@/components/ui/layout/toasts';
 import { addImage } from '@/core/model/images';
 import type { ImageAsset } from '@/core/model/project';
@@ -30,8 +31,8 @@ export function usePickImage(): () => Promise<ImageAsset | undefined> {
     try {
       await library.commit(projectId, (project) => addImage(project, image), new Map([[image.id, bytes]]));
       return image;
-    } catch {
-      showToast({ message: t('image.notSaved') });
+    } catch (error) {
+      showToast({ message: storageProblem(error) });
       return undefined;
     }
   }, [library, projectId, t]);

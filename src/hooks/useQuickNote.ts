@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { storageProblem } from '@/components/storage/storageProblem';
 import { showToast } from '@/components/ui/layout/toasts';
 import { routes } from '@/constants/routes';
 import type { Library } from '@/core/library/library';
@@ -48,7 +49,7 @@ export function useQuickNote(projectId?: string): () => void {
     if (isStarting.current) return;
     isStarting.current = true;
     start()
-      .catch(() => showToast({ message: t('quickNote.failed') }))
+      .catch((error) => showToast({ message: storageProblem(error) }))
       .finally(() => (isStarting.current = false));
   }, [language, library, projectId, router, t]);
 }

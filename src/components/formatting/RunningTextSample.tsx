@@ -8,27 +8,36 @@ import { fillSlot } from '@/core/model/printed';
 import type { Project } from '@/core/model/project';
 import { RUNNING_TEXT_SLOTS, type RunningTexts } from '@/core/model/runningText';
 
+interface Props {
+  project: Project;
+  band: keyof RunningTexts;
+  text: RunningText;
+}
+
 /** A script's first page has no header. */
 const SAMPLE_PAGE = '2';
-const RULE_WIDTHS = ['100%', '94%', '62%'] as const;
+const EDGES = { header: 'flex-col rounded-t-xl border-t', footer: 'flex-col-reverse rounded-b-xl border-b' };
 
-/** The top and the foot of a page, with the tokens filled in. */
-export function RunningTextSample({ project, texts }: { project: Project; texts: RunningTexts }): ReactElement {
+/** The top or the foot of a page, with the tokens filled in. */
+export function RunningTextSample({ project, band, text }: Props): ReactElement {
   const { t } = useTranslation('formatting');
-  const label = t('sample', { page: SAMPLE_PAGE });
+  const filled = RUNNING_TEXT_SLOTS.map((slot) => fillSlot(text[slot], project).join(SAMPLE_PAGE));
+  // Sides of equal width keep the centre in the centre.
+  const side = filled[1] === '' ? 'shrink' : 'grow basis-1/4';
 
-  const band = (text: RunningText): ReactElement => {
-    const filled = RUNNING_TEXT_SLOTS.map((slot) => fillSlot(text[slot], project).join(SAMPLE_PAGE));
-    // Sides of equal width keep the centre in the centre.
-    const side = filled[1] === '' ? 'shrink' : 'grow basis-1/4';
-    return (
+  return (
+    <View
+      role="group"
+      aria-label={t(`samples.${band}`)}
+      className={`gap-2.5 border-x border-outline bg-page px-4 py-3 ${EDGES[band]}`}
+    >
       <View className="min-h-[17px] flex-row justify-between gap-2">
         {RUNNING_TEXT_SLOTS.map((slot, index) => (
           <AppText
             key={slot}
             kind="detail"
             color="body"
-            numberOfLines={2}
+            numberOfLines={3}
             className={slot === 'center' ? 'shrink' : side}
             style={{ textAlign: slot }}
           >
@@ -36,19 +45,8 @@ export function RunningTextSample({ project, texts }: { project: Project; texts:
           </AppText>
         ))}
       </View>
-    );
-  };
-
-  return (
-    <View role="group" aria-label={label} className="gap-1.5">
-      <AppText kind="caption">{label}</AppText>
-      <View className="gap-2 rounded-lg border border-edge bg-page px-4 py-3">
-        {band(texts.header)}
-        {RULE_WIDTHS.map((width) => (
-          <View key={width} className="h-[3px] rounded-full bg-edge" style={{ width }} />
-        ))}
-        {band(texts.footer)}
-      </View>
+      <View className="h-[3px] rounded-full bg-edge" />
+      <View className="h-[3px] w-4/5 rounded-full bg-edge" />
     </View>
   );
 }

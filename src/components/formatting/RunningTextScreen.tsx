@@ -6,9 +6,9 @@ import { NotFound } from '@/components/ui/layout/NotFound';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScreenTitle } from '@/components/ui/layout/ScreenTitle';
 import { ScrollBody } from '@/components/ui/layout/ScrollBody';
+import { SectionHeading } from '@/components/ui/layout/SectionHeading';
 import { TopBar } from '@/components/ui/layout/TopBar';
 import { ToggleRow } from '@/components/ui/pickers/ToggleRow';
-import { AppText } from '@/components/ui/primitives/AppText';
 import { routes } from '@/constants/routes';
 import { findDocument, storyDocuments } from '@/core/model/documents';
 import { documentTitle } from '@/core/model/documentTitle';
@@ -51,27 +51,28 @@ export function RunningTextScreen({ documentId }: { documentId: string }): React
   return (
     <Screen>
       <TopBar onBack={goBack} />
-      <View className="px-6 pb-3">
-        <RunningTextSample project={project} texts={document} />
-      </View>
       <ScrollBody>
         <ScreenTitle caption={documentTitle(document, t('outline:untitledNote'))} title={t('runningText')} />
-        <AppText color="soft">{t('tokenHint')}</AppText>
         {document.kind !== 'note' && storyDocuments(project).length > 1 && (
           <ToggleRow label={t('applyToAll')} on={isForAll} onChange={(on) => apply(document, on)} />
         )}
-        {BANDS.map((band) =>
-          RUNNING_TEXT_SLOTS.map((slot) => (
-            <SlotField
-              key={slot}
-              label={t(`slots.${band}.${slot}`)}
-              value={document[band][slot]}
-              showsTokens={activeSlot === `${band}.${slot}`}
-              onFocus={() => setActiveSlot(`${band}.${slot}`)}
-              onChange={(text) => apply({ ...document, [band]: { ...document[band], [slot]: text } }, isForAll)}
-            />
-          )),
-        )}
+        {BANDS.map((band) => (
+          <View key={band} className="gap-3">
+            <SectionHeading title={t(`bands.${band}`)} />
+            <RunningTextSample project={project} band={band} text={document[band]} />
+            {RUNNING_TEXT_SLOTS.map((slot) => (
+              <SlotField
+                key={slot}
+                label={t(`alignments.${slot}`)}
+                name={`${t(`bands.${band}`)}, ${t(`alignments.${slot}`)}`}
+                value={document[band][slot]}
+                showsTokens={activeSlot === `${band}.${slot}`}
+                onFocus={() => setActiveSlot(`${band}.${slot}`)}
+                onChange={(text) => apply({ ...document, [band]: { ...document[band], [slot]: text } }, isForAll)}
+              />
+            ))}
+          </View>
+        ))}
       </ScrollBody>
     </Screen>
   );

@@ -8,6 +8,8 @@ import { RUNNING_TEXT_TOKENS } from '@/core/model/runningText';
 
 interface Props {
   label: string;
+  /** The label in full, for a screen reader. */
+  name: string;
   value: string;
   /** The slot last focused has the tokens under it, where the keyboard leaves them in view. */
   showsTokens: boolean;
@@ -20,7 +22,7 @@ interface Selection {
   readonly end: number;
 }
 
-export function SlotField({ label, value, showsTokens, onFocus, onChange }: Props): ReactElement {
+export function SlotField({ label, name, value, showsTokens, onFocus, onChange }: Props): ReactElement {
   const { t } = useTranslation('formatting');
   const selection = useRef<Selection>(undefined);
   const [placedCaret, setPlacedCaret] = useState<Selection>();
@@ -36,6 +38,7 @@ export function SlotField({ label, value, showsTokens, onFocus, onChange }: Prop
     <View>
       <TextField
         label={label}
+        aria-label={name}
         value={value}
         selection={placedCaret}
         autoCapitalize="none"
@@ -56,9 +59,9 @@ export function SlotField({ label, value, showsTokens, onFocus, onChange }: Prop
             <Chip
               key={token}
               keepsFocus
-              label={token}
-              aria-label={t('insertToken', { token })}
-              onPress={() => insert(token)}
+              label={t(`tokens.${token}`)}
+              aria-label={t('insertToken', { token: t(`tokens.${token}`) })}
+              onPress={() => insert(`{${token}}`)}
             />
           ))}
         </View>

@@ -45,7 +45,7 @@ export function EntryRow({ entry, isRenaming, onRenaming, onMoving }: Props): Re
       <EntryFace id={key} title={title} mark={mark} detail={entry.describe()} onPress={entry.open} />
       <CornerMenu
         label={t('actionsFor', { name: title })}
-        items={[
+        items={() => [
           rename !== undefined && { label: t('rename'), glyph: PencilGlyph, onPress: () => onRenaming(key) },
           { label: t('cards:move.title'), glyph: MoveGlyph, onPress: () => onMoving(key) },
           ...(entry.moreActions?.() ?? []),

@@ -48,7 +48,11 @@ export function documentEntry(document: Document, actions: ProjectActions): Entr
         disabled: unreadable,
         onPress: () => go(routes.runningText(projectId, id)),
       },
-      { label: t('history', { ns: 'outline' }), glyph: HistoryGlyph, onPress: () => go(routes.history(projectId, id)) },
+      {
+        label: t('history.title', { ns: 'library' }),
+        glyph: HistoryGlyph,
+        onPress: () => go(routes.history(projectId, id)),
+      },
     ],
   };
 }

@@ -19,8 +19,11 @@ export function sheetEntry(
     group,
     title: name,
     mark: 'initial',
-    describe: () =>
-      template ? [templateName(template), sheetSummary(sheet, template)].filter(Boolean).join(' · ') : '',
+    describe: () => {
+      if (!template) return '';
+      const isUnderItsTemplate = group === template.id;
+      return [!isUnderItsTemplate && templateName(template), sheetSummary(sheet, template)].filter(Boolean).join(' · ');
+    },
     open: () => go(routes.sheet(projectId, id)),
     rename: (renamed) => change((project) => renameSheet(project, id, renamed)),
     moveOnto: (neighbourId) => change((project) => moveSheet(project, id, neighbourId)),

@@ -3,7 +3,7 @@ import { findDocument, storyDocuments } from './documents';
 import type { Project } from './project';
 
 export const RUNNING_TEXT_SLOTS = ['left', 'center', 'right'] as const;
-export const RUNNING_TEXT_TOKENS = ['{title}', '{author}', '{lastname}', '{page}'] as const;
+export const RUNNING_TEXT_TOKENS = ['title', 'author', 'lastname', 'page'] as const;
 
 export type RunningTexts = Pick<Document, 'header' | 'footer'>;
 

@@ -51,20 +51,20 @@ export const formattingStrings = {
     'Styles, margins, headers and footers return to the template’s. Custom styles go, with any indents, fonts and sizes set by hand. Your words, emphasis and page breaks stay.',
   resetAllDone: 'The project is in standard format',
   runningText: 'Header and footer',
-  slots: {
-    header: {
-      left: 'Header, left',
-      center: 'Header, centre',
-      right: 'Header, right',
-    },
-    footer: {
-      left: 'Footer, left',
-      center: 'Footer, centre',
-      right: 'Footer, right',
-    },
+  bands: {
+    header: 'Header',
+    footer: 'Footer',
+  },
+  samples: {
+    header: 'Sample of the header',
+    footer: 'Sample of the footer',
+  },
+  tokens: {
+    title: 'Title',
+    author: 'Author',
+    lastname: 'Last name',
+    page: 'Page',
   },
   insertToken: 'Insert {{token}}',
-  tokenHint: '{title}, {author}, {lastname} and {page} are filled in on each page.',
-  sample: 'Sample of page {{page}}',
   applyToAll: 'Apply to all documents',
 } as const;

@@ -6,7 +6,6 @@ export const outlineStrings = {
   write: 'Write',
   export: 'Export',
   importInto: 'Import into this project',
-  history: 'Version history',
   printTitle: 'Print the title',
   omitTitle: 'Do not print the title',
   unreadable: 'Could not be read',
@@ -48,13 +47,11 @@ export const outlineStrings = {
     label: 'Quick note',
     project: 'Notes',
     filed: 'New note in “{{title}}”',
-    failed: 'The note could not be started. Open a project and try there.',
   },
   image: {
     denied: 'Foolscap is not allowed to open your photos.',
     openSettings: 'Open Settings',
     unreadable: 'Could not read this image. Try a PNG or a JPEG.',
-    notSaved: 'The image could not be saved. Free some space and try again.',
   },
   deleted: {
     title: 'Deleted items',

@@ -54,20 +54,20 @@ export const formattingStrings: Translation<typeof english> = {
     'Los estilos, márgenes, encabezados y pies vuelven a ser los de la plantilla. Se quitan los estilos personalizados y las sangrías, fuentes y tamaños puestos a mano. Tus palabras, énfasis y saltos de página se conservan.',
   resetAllDone: 'El proyecto tiene el formato estándar',
   runningText: 'Encabezado y pie',
-  slots: {
-    header: {
-      left: 'Encabezado, izquierda',
-      center: 'Encabezado, centro',
-      right: 'Encabezado, derecha',
-    },
-    footer: {
-      left: 'Pie, izquierda',
-      center: 'Pie, centro',
-      right: 'Pie, derecha',
-    },
+  bands: {
+    header: 'Encabezado',
+    footer: 'Pie de página',
+  },
+  samples: {
+    header: 'Muestra del encabezado',
+    footer: 'Muestra del pie de página',
+  },
+  tokens: {
+    title: 'Título',
+    author: 'Autor',
+    lastname: 'Apellido',
+    page: 'Página',
   },
   insertToken: 'Insertar {{token}}',
-  tokenHint: '{title} (título), {author} (autor), {lastname} (apellido) y {page} se rellenan en cada página.',
-  sample: 'Muestra de la página {{page}}',
   applyToAll: 'Aplicar a todos los documentos',
 };

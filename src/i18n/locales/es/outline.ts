@@ -9,7 +9,6 @@ export const outlineStrings: Translation<typeof english> = {
   write: 'Escribir',
   export: 'Exportar',
   importInto: 'Importar en este proyecto',
-  history: 'Historial de versiones',
   printTitle: 'Imprimir el título',
   omitTitle: 'No imprimir el título',
   unreadable: 'No se pudo leer',
@@ -51,13 +50,11 @@ export const outlineStrings: Translation<typeof english> = {
     label: 'Nota rápida',
     project: 'Notas',
     filed: 'Nueva nota en «{{title}}»',
-    failed: 'No se pudo crear la nota. Abre un proyecto y vuelve a intentarlo.',
   },
   image: {
     denied: 'Foolscap no tiene permiso para abrir tus fotos.',
     openSettings: 'Abrir Ajustes',
     unreadable: 'No se pudo leer esta imagen. Prueba con un PNG o un JPEG.',
-    notSaved: 'No se pudo guardar la imagen. Libera espacio y vuelve a intentarlo.',
   },
   deleted: {
     title: 'Elementos eliminados',

@@ -54,20 +54,20 @@ export const formattingStrings: Translation<typeof english> = {
     'Les styles, marges, en-têtes et pieds de page redeviennent ceux du modèle. Les styles personnalisés disparaissent, avec les retraits, polices et tailles réglés à la main. Vos mots, leur mise en valeur et vos sauts de page restent.',
   resetAllDone: 'Le projet est au format standard',
   runningText: 'En-tête et pied de page',
-  slots: {
-    header: {
-      left: 'En-tête, gauche',
-      center: 'En-tête, centre',
-      right: 'En-tête, droite',
-    },
-    footer: {
-      left: 'Pied de page, gauche',
-      center: 'Pied de page, centre',
-      right: 'Pied de page, droite',
-    },
+  bands: {
+    header: 'En-tête',
+    footer: 'Pied de page',
+  },
+  samples: {
+    header: 'Exemple de l’en-tête',
+    footer: 'Exemple du pied de page',
+  },
+  tokens: {
+    title: 'Titre',
+    author: 'Auteur',
+    lastname: 'Nom',
+    page: 'Page',
   },
   insertToken: 'Insérer {{token}}',
-  tokenHint: '{title} (titre), {author} (auteur), {lastname} (nom) et {page} sont remplis sur chaque page.',
-  sample: 'Exemple de la page {{page}}',
   applyToAll: 'Appliquer à tous les documents',
 };

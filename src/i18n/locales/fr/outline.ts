@@ -9,7 +9,6 @@ export const outlineStrings: Translation<typeof english> = {
   write: 'Écrire',
   export: 'Exporter',
   importInto: 'Importer dans ce projet',
-  history: 'Historique des versions',
   printTitle: 'Imprimer le titre',
   omitTitle: 'Ne pas imprimer le titre',
   unreadable: 'Illisible',
@@ -51,13 +50,11 @@ export const outlineStrings: Translation<typeof english> = {
     label: 'Note rapide',
     project: 'Notes',
     filed: 'Nouvelle note dans « {{title}} »',
-    failed: 'Impossible de créer la note. Ouvrez un projet et réessayez.',
   },
   image: {
     denied: 'Foolscap n’est pas autorisé à ouvrir vos photos.',
     openSettings: 'Réglages',
     unreadable: 'Impossible de lire cette image. Essayez un PNG ou un JPEG.',
-    notSaved: 'L’image n’a pas pu être enregistrée. Libérez de l’espace et réessayez.',
   },
   deleted: {
     title: 'Éléments supprimés',

@@ -1,0 +1,122 @@
+import { manuscript } from '@test/support/projects';
+
+import { drag, finger } from './support/drag';
+import { actOn, answer, button, expectRows, field, goBack, heading, openScreen, row } from './support/outline';
+import { openProject } from './support/projects';
+import { shortBook, shortScript, stocked } from './support/stockedProject';
+import { chooseFromMenu, expect, test } from './support/test';
+import { editor, expectLines } from './support/writing';
+
+const NOTE = 'The keeper never learned to swim, and nobody…';
+
+test('chapters are added, renamed, moved, deleted and restored', async ({ page }) => {
+  await openScreen(page, shortBook());
+  await button(page, 'New chapter').click();
+  await expect(field(page, 'Title')).toHaveValue('Chapter 4');
+  await answer(page, 'Title', ' ');
+  await expect(page.getByRole('alert')).toHaveText('This cannot be blank.');
+  await answer(page, 'Title', 'Ebb');
+
+  await actOn(page, 'Chapter 1', 'Rename');
+  await answer(page, 'Name', 'Low Water');
+  await drag(await finger(page), row(page, 'Low Water'), row(page, 'Chapter 3'));
+  await expectRows(page, ['Chapter 2', 'Chapter 3', 'Low Water', 'Ebb']);
+  await actOn(page, 'Ebb', 'Move to…');
+  await button(page, '1. Chapter 2').click();
+  await expectRows(page, ['Ebb', 'Chapter 2', 'Chapter 3', 'Low Water']);
+
+  await actOn(page, 'Chapter 2', 'Delete');
+  await expectRows(page, ['Ebb', 'Chapter 3', 'Low Water']);
+  await button(page, 'Undo').click();
+  await actOn(page, 'Chapter 3', 'Delete');
+  await page.reload();
+  await expectRows(page, ['Ebb', 'Chapter 2', 'Low Water']);
+
+  await chooseFromMenu(page, 'Deleted items');
+  await button(page, 'Restore Chapter 3').click();
+  await expect(page.getByText('Nothing deleted')).toBeVisible();
+  await goBack(page);
+  await expectRows(page, ['Ebb', 'Chapter 2', 'Chapter 3', 'Low Water']);
+  await row(page, 'Chapter 3').click();
+  await expectLines(page, ['body: The storm came.']);
+  await goBack(page);
+  await button(page, 'Write').click();
+  await expectLines(page, ['body: The storm came.']);
+});
+
+test('what is done to a scene in the outline is done to the script', async ({ page }) => {
+  await openScreen(page, shortScript());
+  await drag(await finger(page), row(page, 'EXT. REEF - NIGHT'), row(page, 'EXT. PIER - DAWN'));
+  await actOn(page, 'EXT. PIER - DAWN', 'Delete');
+  await button(page, 'Undo').click();
+  await actOn(page, 'INT. CABIN - DAY', 'Delete');
+  await actOn(page, 'EXT. PIER - DAWN', 'Rename');
+  await answer(page, 'Name', 'ext. quay - dawn');
+  await actOn(page, 'EXT. REEF - NIGHT', 'Add a scene after');
+  await answer(page, 'Scene Heading', 'int. hold');
+  await button(page, 'New scene').click();
+  await answer(page, 'Scene Heading', 'ext. sea');
+
+  await row(page, 'INT. HOLD').click();
+  await expect(editor(page)).toBeFocused();
+  await page.keyboard.type('1 ');
+  await expectLines(page, [
+    ...['scene-heading: ext. reef - night', 'action: The storm breaks.', 'scene-heading: 1 int. hold', 'action: '],
+    ...['scene-heading: ext. quay - dawn', 'action: Maya hauls a rope.', 'character: Maya', 'dialogue: Cast off.'],
+    ...['scene-heading: ext. sea', 'action: '],
+  ]);
+});
+
+test('a quick note is one tap away, titles itself, and goes if it is left blank', async ({ page }) => {
+  const jot = async (text: string) => {
+    const before = page.url();
+    await button(page, 'Quick note').click();
+    await expect(page).not.toHaveURL(before);
+    await expectLines(page, ['body: ']);
+    await expect(editor(page)).toBeFocused();
+    await page.keyboard.type(text);
+  };
+  await page.goto('/');
+  await jot('Buy rope');
+  await jot('And tar');
+  await goBack(page);
+  await goBack(page);
+  await jot('From the library');
+  await goBack(page);
+
+  await openProject(page, 'Notes');
+  await jot('');
+  await goBack(page);
+  await expect(heading(page, 'Notes')).toBeVisible();
+  await expectRows(page, ['Buy rope', 'And tar', 'From the library']);
+});
+
+test('notes, sheets and cards wait among the deleted items, until restored or deleted for good', async ({ page }) => {
+  const project = stocked(manuscript([['Oak.']]));
+  const [card, ...cards] = project.cards;
+  await openScreen(page, { ...project, cards: [{ ...card, deletedAt: project.createdAt }, ...cards] });
+  await button(page, 'Hide the documents').click();
+  await expectRows(page, [NOTE, 'Iris']);
+  await actOn(page, NOTE, 'Delete');
+  await actOn(page, 'Iris', 'Delete');
+
+  await chooseFromMenu(page, 'Deleted items');
+  await expectRows(page, ['Iris', NOTE, 'Cut the dinner.', 'Storm hits']);
+  await actOn(page, NOTE, 'Delete for good');
+  await button(page, 'Delete for good').click();
+  for (const name of ['Iris', 'Cut the dinner.', 'Storm hits']) await button(page, `Restore ${name}`).click();
+  await expectRows(page, []);
+  await goBack(page);
+  await expectRows(page, ['Cut the dinner.', 'Iris']);
+  await expect(row(page, 'Index cards')).toContainText('2 cards');
+  await row(page, 'Index cards').click();
+  await expect(page).toHaveURL(/\/cards$/);
+});
+
+test('a book of 400 chapters draws only the rows in view, and shows the one that is added', async ({ page }) => {
+  await openScreen(page, manuscript(Array.from({ length: 400 }, () => ['Oak.'])));
+  await button(page, 'New chapter').click();
+  await answer(page, 'Title', 'Epilogue');
+  await expect(row(page, 'Epilogue')).toBeInViewport();
+  expect(await button(page, /^Actions for /).count()).toBeLessThan(40);
+});
