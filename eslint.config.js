@@ -4,7 +4,9 @@ const globals = require('globals');
 
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 const SHELL = ['./app', './src/components', './src/hooks', './src/providers'];
-const CORE_AREAS = ['pages', 'formats', 'library', 'sync', 'cards', 'review'].map((area) => `./src/core/${area}`);
+const CORE_AREAS = ['pages', 'formats', 'library', 'sync', 'cards', 'review', 'editing'].map(
+  (area) => `./src/core/${area}`,
+);
 const ABOVE_CORE = [...SHELL, './src/editor', './src/platform', './src/theme', './src/i18n', './cli'];
 
 const forbidImports = (...group) => ({ 'no-restricted-imports': ['error', { patterns: [{ group }] }] });

@@ -1,8 +1,8 @@
 import '@/theme/global.css';
 
 import type { ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { FileDropTarget } from '@/components/import/FileDropTarget';
 import { CrashBoundary } from '@/components/storage/CrashBoundary';
 import { StorageNotices } from '@/components/storage/StorageNotices';
 import { ScreenStack } from '@/components/ui/layout/ScreenStack';
@@ -16,20 +16,19 @@ import { SyncProvider } from '@/providers/SyncProvider';
 export default function RootLayout(): ReactElement | null {
   if (!useStartUp()) return null;
   return (
-    <GestureHandlerRootView>
-      <KeyboardProvider>
-        <AppearanceProvider>
-          <LibraryProvider>
-            <SyncProvider>
-              <StorageNotices />
-              <CrashBoundary>
-                <ScreenStack />
-              </CrashBoundary>
-            </SyncProvider>
-          </LibraryProvider>
-          <ToastHost />
-        </AppearanceProvider>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+    <KeyboardProvider>
+      <AppearanceProvider>
+        <LibraryProvider>
+          <SyncProvider>
+            <StorageNotices />
+            <CrashBoundary>
+              <ScreenStack />
+            </CrashBoundary>
+            <FileDropTarget />
+          </SyncProvider>
+        </LibraryProvider>
+        <ToastHost />
+      </AppearanceProvider>
+    </KeyboardProvider>
   );
 }

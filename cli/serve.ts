@@ -1,6 +1,8 @@
 import { createServer, type Server } from 'node:http';
 import sirv from 'sirv';
 
+const NAMED_BY_CONTENT = /^\/(_expo\/static|assets)\/.*\.\w+$/;
+
 /** Serves the built web app on loopback. Rejects if the port is taken. */
 export function serveApp(webRoot: string, port: number): Promise<Server> {
   const server = createServer(
@@ -8,7 +10,8 @@ export function serveApp(webRoot: string, port: number): Promise<Server> {
       // Every route of the app is the one page.
       single: true,
       etag: true,
-      setHeaders: (response) => response.setHeader('Cache-Control', 'no-cache'),
+      setHeaders: (response, path) =>
+        response.setHeader('Cache-Control', NAMED_BY_CONTENT.test(path) ? 'max-age=31536000, immutable' : 'no-cache'),
     }),
   );
   return new Promise((resolve, reject) => {

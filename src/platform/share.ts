@@ -5,10 +5,14 @@ import { Platform } from 'react-native';
 
 import { wasCancelled } from './cancelled';
 import { fileNameOf, type Delivery, type Destination, type OutgoingFile } from './outgoing';
+import { HAS_SHARED_FOLDER } from './sharedFolder';
 
-/** Only iOS shows an app's folder to a computer. */
-export const DESTINATIONS: readonly Destination[] =
-  Platform.OS === 'ios' ? ['share', 'mail', 'save', 'shared-folder'] : ['share', 'mail', 'save'];
+export const DESTINATIONS: readonly Destination[] = [
+  'share',
+  'mail',
+  'save',
+  ...(HAS_SHARED_FOLDER ? (['shared-folder'] as const) : []),
+];
 
 /** Puts a file where other apps may read it. They read it late, so it stays until the system clears the cache. */
 function stage(outgoing: OutgoingFile): string {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ProjectGate } from '@/components/project/ProjectGate';
 import { ScreenStack } from '@/components/ui/layout/ScreenStack';
+import { GestureHandlerRootView } from '@/platform/gestures';
 
 // Back from a screen that was opened directly leads to the outline.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -11,7 +12,9 @@ export default function ProjectLayout(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <ProjectGate key={id} projectId={id}>
-      <ScreenStack />
+      <GestureHandlerRootView>
+        <ScreenStack />
+      </GestureHandlerRootView>
     </ProjectGate>
   );
 }

@@ -2,8 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/ui/layout/toasts';
+import { during } from '@/core/formats/progress';
 import { FORMATS } from '@/core/formats/table';
-import { stage } from '@/core/pages/pace';
 import type { Page, PaintOptions, Pause } from '@/core/pages/page';
 import { loadFont } from '@/platform/fonts';
 import { fileNameOf, type Destination, type OutgoingFile } from '@/platform/outgoing';
@@ -44,11 +44,11 @@ export function useOutput(): Output {
 
   async function run(...[make, destination, signal]: [...Parameters<Output['send']>, AbortSignal]): Promise<void> {
     const pause = createPause((progress) => setState({ progress }), signal);
-    const made = await make(stage(pause, 0, MAKING_SHARE));
+    const made = await make(during(pause, 0, MAKING_SHARE));
     await pause(MAKING_SHARE);
     if (!('pages' in made)) return handOver(made, destination as Destination);
 
-    const options = { ...made, loadFont, pause: stage(pause, MAKING_SHARE, 1) };
+    const options = { ...made, loadFont, pause: during(pause, MAKING_SHARE, 1) };
     if (destination === 'print') return printPages(made.pages, options);
     const bytes = await makePdf(made.pages, options);
     await pause(1);
