@@ -60,6 +60,7 @@ export function paragraphProperties(element: XmlElement | undefined): ParagraphP
       set('leftIndent', integer(attributeOf(child, 'left') ?? attributeOf(child, 'start')));
     else if (child.name === 'spacing') set('spaceBefore', integer(attributeOf(child, 'before')));
     else if (child.name === 'pageBreakBefore') set('startsPage', !OFF.has(value));
+    else if (child.name === 'framePr') set('isDropCapital', !OFF.has(attributeOf(child, 'dropCap') ?? 'none'));
     else if (child.name === 'outlineLvl') properties.outlineLevel = outlineLevelOf(integer(value));
     else if (child.name === 'numPr') {
       set('listId', valueOf(child, 'numId'));

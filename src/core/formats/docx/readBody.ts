@@ -37,7 +37,6 @@ const LEFT_OUT: ReadonlyMap<string, Simplification> = new Map(
 const FLATTENED: ReadonlyMap<string, Simplification> = new Map(
   Object.entries({ ins: 'tracked-changes', moveTo: 'tracked-changes', tbl: 'tables', oMath: 'formatting' } as const),
 );
-const PRIVATE_USE = /^[EF][0-8]/i;
 
 /** Reads the paragraphs under an element: the body, a note or a text box. Unknown wrappers are looked through. */
 export class BodyReader {
@@ -59,7 +58,7 @@ export class BodyReader {
     else if (name === 'sectPr') this.endSection(element);
     else if (name.endsWith('Pr')) return;
     else if (name === 'br') this.readBreak(element);
-    else if (name === 'sym') this.readSymbol(element);
+    else if (name === 'sym') this.readSymbol();
     else if (CHARACTERS.has(name)) this.addText(CHARACTERS.get(name)!);
     else if (name === 'commentRangeStart') this.collector.startAnchor(attributeOf(element, 'id') ?? '');
     else if (name === 'commentRangeEnd') this.collector.endAnchor(attributeOf(element, 'id') ?? '');
@@ -137,10 +136,10 @@ export class BodyReader {
     else this.addText('\n');
   }
 
-  /** A private-use code is a picture in a symbol font, and means nothing without it. */
-  private readSymbol(element: XmlElement): void {
-    const code = attributeOf(element, 'char') ?? '';
-    this.addText(PRIVATE_USE.test(code) ? '•' : String.fromCharCode(parseInt(code, 16)));
+  /** Its code is a place in a symbol font, and means nothing without that font. */
+  private readSymbol(): void {
+    this.note('formatting');
+    this.addText('•');
   }
 
   /** A section's settings come at its end, and say how it began. */

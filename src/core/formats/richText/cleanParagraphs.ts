@@ -13,13 +13,15 @@ export interface CleanParagraph extends SourceParagraph {
 const NEEDS_CLEANING = /[^\t\n -~\xa0-\xac\xae-\u02ff\u2010-\u2027]/;
 /** Soft hyphens, byte order marks and the stand-in for an attachment. */
 const INVISIBLE = /[\u00ad\ufeff\ufffc]/g;
+/** Word's codes for the ornaments in symbol fonts, which no other font can draw. */
+const ORNAMENT = /[\uf020-\uf0ff]/g;
 const TAB_TWIPS = 720;
 const SPACE_TWIPS = 144;
 
 function cleanRun(run: Run): Run {
   if (!NEEDS_CLEANING.test(run.text)) return run;
   const text = xmlCharacters(run.text.replace(/[\r\v\u2028\u2029]/g, '\n').replace(INVISIBLE, ''));
-  return { ...run, text: text.normalize('NFC') };
+  return { ...run, text: text.replace(ORNAMENT, '•').normalize('NFC') };
 }
 
 function clean(paragraph: SourceParagraph): CleanParagraph {

@@ -74,6 +74,7 @@ export class TextCollector {
   }
 
   endParagraph(format: SourceFormat): void {
+    if (format.isDropCapital) return;
     this.keepHiddenText();
     const startsPage = this.startsPage || format.startsPage;
     this.push({ ...format, startsPage, runs: this.runs });
@@ -85,7 +86,7 @@ export class TextCollector {
   /** Ends a paragraph that has no mark of its own, if one was begun. */
   endText(format: SourceFormat = PLAIN_FORMAT): void {
     this.keepHiddenText();
-    if (this.runs.length > 0 || this.boxes.length > 0) this.endParagraph(format);
+    if (this.runs.length > 0 || this.boxes.length > 0) this.endParagraph({ ...format, isDropCapital: false });
   }
 
   toPlainText(): string {

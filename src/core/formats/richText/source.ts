@@ -18,6 +18,8 @@ export interface SourceFormat {
   readonly leftIndent: number;
   readonly spaceBefore: number;
   readonly startsPage?: boolean;
+  /** A paragraph to Word, and to everyone else the first letter of the next one. */
+  readonly isDropCapital?: boolean;
 }
 
 export const PLAIN_FORMAT: SourceFormat = { styleName: '', alignment: 'left', leftIndent: 0, spaceBefore: 0 };

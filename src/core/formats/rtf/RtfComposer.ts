@@ -6,12 +6,11 @@ import type { RunningLine } from '../richText/runningLines';
 import { hexChannels, twips, WORD_FONTS, type BlockFormat, type WordStyle } from '../richText/wordStyles';
 import { escapeRtf } from './escape';
 
-const FONT_ENTRIES: Readonly<Record<FontKey, string>> = {
-  // RTF can name a font to fall back on, which DOCX's readers do not heed.
-  'courier-prime': `\\fmodern\\fcharset0\\fprq1 Courier Prime{\\*\\falt ${WORD_FONTS['courier-prime']}}`,
-  tinos: `\\froman\\fcharset0 ${WORD_FONTS.tinos}`,
-  arimo: `\\fswiss\\fcharset0 ${WORD_FONTS.arimo}`,
-  cousine: `\\fmodern\\fcharset0\\fprq1 ${WORD_FONTS.cousine}`,
+const FONT_FAMILIES: Readonly<Record<FontKey, string>> = {
+  'courier-prime': 'fmodern',
+  tinos: 'froman',
+  arimo: 'fswiss',
+  cousine: 'fmodern',
 };
 const ALIGNMENT_WORDS = { left: '\\ql', center: '\\qc', right: '\\qr' } as const;
 const TAB_WORDS = { left: '', center: '\\tqc', right: '\\tqr' } as const;
@@ -67,7 +66,9 @@ export class RtfComposer {
 
   /** The whole file. `body` follows the tables, and so may begin with the document's own settings. */
   file(body: string): string {
-    const fonts = FONT_KEYS.map((font, index) => `{\\f${index}${FONT_ENTRIES[font]};}`).join('');
+    const fonts = FONT_KEYS.map(
+      (font, index) => `{\\f${index}\\${FONT_FAMILIES[font]}\\fcharset0 ${WORD_FONTS[font]};}`,
+    ).join('');
     const colors = [...this.colors.keys()].map((color) => {
       const [red, green, blue] = hexChannels(color);
       return `\\red${red}\\green${green}\\blue${blue};`;

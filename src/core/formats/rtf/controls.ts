@@ -87,6 +87,7 @@ export const TEXT_CONTROLS: readonly (readonly [string, Control])[] = [
   ['li', formatWith((leftIndent = 0) => ({ leftIndent }))],
   ['sb', formatWith((spaceBefore = 0) => ({ spaceBefore }))],
   ['pagebb', formatWith((value) => ({ startsPage: value !== 0 }))],
+  ['dropcapt', formatWith((value) => ({ isDropCapital: value !== 0 }))],
   ['outlinelevel', formatWith((value) => ({ outlineLevel: outlineLevelOf(value) }))],
   ['mac', ({ declared }) => void (declared.codePage = MAC_ROMAN)],
   ['ansicpg', ({ declared }, value) => void (declared.codePage = value || declared.codePage)],

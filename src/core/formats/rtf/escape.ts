@@ -7,9 +7,10 @@ const REPLACEMENTS: Readonly<Record<string, string | undefined>> = {
   '\n': '\\line ',
 };
 
+/** The stand-in is a question mark in hex, since pandoc drops the character after a plain one. */
 function escapeCharacter(character: string): string {
   const code = character.charCodeAt(0);
-  return REPLACEMENTS[character] ?? (code < 0x20 ? '' : `\\u${(code << 16) >> 16}?`);
+  return REPLACEMENTS[character] ?? (code < 0x20 ? '' : `\\u${(code << 16) >> 16}\\'3f`);
 }
 
 /** Text as ASCII that can never be taken for markup. Other control characters are dropped. */

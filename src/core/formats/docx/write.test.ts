@@ -1,0 +1,55 @@
+import { expectGolden } from '@test/support/golden';
+import { manuscript } from '@test/support/projects';
+import { context, listing, read, sampleNovel, unzip, withOptions, write } from '@test/support/wordProcessing';
+
+import { prepareExport } from '../prepareExport';
+import { childOf, childrenOf, parseXml } from '../xml';
+import { writeDocx } from './write';
+
+const bodyOf = (files: Record<string, string>) => childOf(parseXml(files['word/document.xml']), 'body');
+
+test('writes the golden file, every part well formed', async () => {
+  const files = await unzip(await write(writeDocx, sampleNovel()));
+  for (const [path, xml] of Object.entries(files)) if (/\.(xml|rels)$/.test(path)) parseXml(xml);
+  expectGolden('novel.docx.txt', listing(files, /^word\/(document|styles|header\d|footer\d)\.xml$/));
+});
+
+test('each chapter is a section, with no empty paragraph to spill on to a blank page', async () => {
+  const files = await unzip(await write(writeDocx, manuscript([['One.'], ['Two.'], ['Three.']])));
+  expect(childrenOf(bodyOf(files), 'p')).toHaveLength(6);
+  expect(files['word/document.xml'].match(/<w:type w:val="nextPage"\/>/g)).toHaveLength(3);
+  expect(Object.keys(files).filter((path) => /^word\/(header|footer)/.test(path))).toEqual(['word/header1.xml']);
+});
+
+test('a short story has its title on its first page, and no header there', async () => {
+  const story = withOptions(manuscript([['One.']], { author: 'Nora Quill' }), { shortStory: true });
+  const files = await unzip(await write(writeDocx, story));
+  expect(files['word/document.xml']).toMatch(/about 100 words.*Slack Water.*by Nora Quill.*One\..*<w:titlePg\/>/);
+  expect(files['word/document.xml']).not.toContain('Chapter 1');
+  expect(files['word/header2.xml']).not.toContain('<w:t');
+});
+
+test('it holds no comment, and when anonymous no name', async () => {
+  const { project, images } = sampleNovel();
+  const everything = async (anonymous: boolean) =>
+    Object.values(await unzip(await write(writeDocx, { project: withOptions(project, { anonymous }), images }))).join();
+  expect(await everything(false)).not.toContain('Which bell?');
+  expect(await everything(true)).not.toMatch(/Nora|Quill|Pier Road|Un-named|dc:creator|lastModifiedBy/);
+});
+
+test('the title page reads back into its fields', async () => {
+  const { project } = sampleNovel();
+  const back = (await read(await write(writeDocx, project))).project;
+  expect(back).toMatchObject({ title: project.title, author: project.author, exportOptions: { titlePage: true } });
+  expect(back.titlePage).toEqual({ ...project.titlePage, credit: 'by' });
+});
+
+test('a long export reports rising progress and can be cancelled', async () => {
+  const prepared = prepareExport({ project: manuscript([Array(500).fill('Salt and tar.')]), images: new Map() });
+  const reported: number[] = [];
+  await writeDocx(prepared, { ...context(), pause: async (progress) => void reported.push(progress) });
+  expect(reported.length).toBeGreaterThan(5);
+  expect(reported).toEqual([...reported].sort((a, b) => a - b));
+  const pause = async (progress: number) => (progress > 0.5 ? Promise.reject(new Error('cancelled')) : undefined);
+  await expect(writeDocx(prepared, { ...context(), pause })).rejects.toThrow('cancelled');
+});

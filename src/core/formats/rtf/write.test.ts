@@ -1,0 +1,47 @@
+import { latin1toString } from '@exodus/bytes/single-byte.js';
+import { expectGolden } from '@test/support/golden';
+import { manuscript } from '@test/support/projects';
+import { comment, commentsOf, read, sampleNovel, sampleScript, withOptions, write } from '@test/support/wordProcessing';
+
+import { anchorComment } from '../../model/comments';
+import { createParagraph } from '../../model/paragraph';
+import { writeRtf } from './write';
+
+test('writes the golden files, in ASCII alone', async () => {
+  const novel = latin1toString(await write(writeRtf, sampleNovel()));
+  expect(novel).toMatch(/^[\n -~]+$/);
+  expectGolden('novel.rtf', novel);
+  expectGolden(
+    'script.rtf',
+    latin1toString(await write(writeRtf, withOptions(sampleScript(), { sceneNumbers: true }))),
+  );
+});
+
+test('a script reads back with its title page, elements and scene numbers', async () => {
+  const script = withOptions(sampleScript(), { sceneNumbers: true });
+  const { project } = await read(await write(writeRtf, script));
+  expect(project).toMatchObject({ kind: 'screenplay', title: 'Harbor', author: 'Nora Quill' });
+  expect(project.titlePage).toEqual({ ...script.titlePage, credit: 'Written by' });
+  const { paragraphs } = project.documents[0];
+  expect(paragraphs.map(({ style }) => style)).toEqual(script.documents[0].paragraphs.map(({ style }) => style));
+  expect(paragraphs.flatMap(({ sceneNumber }) => sceneNumber ?? [])).toEqual(['1', '2']);
+  expect(paragraphs[7]).toEqual(script.documents[0].paragraphs[7]);
+});
+
+test('comments that overlap and span paragraphs read back, and one that was deleted is left out', async () => {
+  const first = anchorComment(anchorComment(createParagraph('body', 'low tide now'), 'a', 0, 8), 'b', 4);
+  const book = manuscript([
+    [first, anchorComment(anchorComment(createParagraph('body', 'and then'), 'b', 0, 3), 'gone')],
+  ]);
+  const comments = [comment('a', 'Two\nlines {}'), comment('b', 'Sí')];
+  const bytes = await write(writeRtf, { ...book, documents: [{ ...book.documents[0], comments }] });
+  expect(commentsOf(await read(bytes))).toEqual([
+    ['low tide', 'Two\nlines {}'],
+    ['tide now and', 'Sí'],
+  ]);
+});
+
+test('an anonymous file holds no name and no comment', async () => {
+  const rtf = latin1toString(await write(writeRtf, withOptions(sampleNovel().project, { anonymous: true })));
+  expect(rtf).not.toMatch(/Nora|Quill|\\author|Which bell/);
+});

@@ -1,0 +1,71 @@
+import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
+import { context, zipOf } from '@test/support/wordProcessing';
+
+import { openPackage, PACKAGE_LIMITS, packageFormat } from './package';
+import { openZip, writeZip } from './zip';
+
+const CENTRAL_ENTRY = 'PK\x01\x02';
+const FIELDS = { flags: 8, checksum: 16, size: 24 };
+
+async function zipWith(field: keyof typeof FIELDS, value: number) {
+  const bytes = await zipOf({ 'a.txt': 'tide '.repeat(10_000) });
+  const at = latin1toString(bytes).indexOf(CENTRAL_ENTRY) + FIELDS[field];
+  new DataView(bytes.buffer, bytes.byteOffset)[field === 'flags' ? 'setUint16' : 'setUint32'](at, value, true);
+  return bytes;
+}
+
+const readFrom = async (bytes: Uint8Array) => (await openZip(bytes)).read('a.txt');
+const entry = (path: string, size?: number) => ({ path, size, read: jest.fn(async () => new Uint8Array(1)) });
+
+test("Finder's litter is ignored, and case, slashes and the form of accents do not matter", async () => {
+  const files = await openZip(
+    await zipOf({ 'Cafe\u0301\\a.txt': 'x', '__MACOSX/b': '', 'd/._a.txt': '', 'd/.DS_Store': '', '/empty': '' }),
+  );
+  expect(files.paths).toEqual(['Café/a.txt', 'empty']);
+  expect(await files.read('café/A.TXT')).toEqual(latin1fromString('x'));
+  expect(await files.read('empty')).toHaveLength(0);
+  expect(await files.read('absent')).toBeUndefined();
+});
+
+test.each(['../a', 'b/../../a', '..\\a'])('a path that leaves the package is refused: %s', async (path) => {
+  await expect(openZip(await zipOf({ [path]: 'x' }))).rejects.toMatchObject({ reason: 'damaged' });
+});
+
+test.each([
+  ['a size past the limit, before inflating', 'size', PACKAGE_LIMITS.entryBytes + 1, 'too-large'],
+  ['an entry that inflates past its stated size', 'size', 100, 'damaged'],
+  ['a wrong checksum', 'checksum', 1, 'damaged'],
+  ['a password', 'flags', 1, 'encrypted'],
+] as const)('refuses %s', async (_name, field, value, reason) => {
+  await expect(readFrom(await zipWith(field, value))).rejects.toMatchObject({ reason });
+});
+
+test('a cut zip and one that declares too many entries are refused', async () => {
+  const bytes = await zipOf({ 'a.txt': 'x' });
+  await expect(openZip(bytes.slice(0, -10))).rejects.toMatchObject({ reason: 'damaged' });
+  new DataView(bytes.buffer, bytes.byteOffset).setUint16(bytes.length - 12, PACKAGE_LIMITS.entries + 1, true);
+  await expect(openZip(bytes)).rejects.toMatchObject({ reason: 'too-many-entries' });
+});
+
+test('a folder has the same limits, and only what is read counts', async () => {
+  const large = ['a', 'b', 'c', 'd', 'e'].map((path) => entry(path, PACKAGE_LIMITS.entryBytes));
+  const files = openPackage(large);
+  for (const path of 'abcd') await files.read(path);
+  await expect(files.read('e')).rejects.toMatchObject({ reason: 'too-large' });
+  expect(large[4].read).not.toHaveBeenCalled();
+  expect(() => openPackage(Array(PACKAGE_LIMITS.entries + 1).fill(large[0]))).toThrow(/more than/);
+});
+
+test.each([
+  ['word/document.xml', 'docx'],
+  ['Backup/Book.scriv/BOOK.SCRIVX', 'scrivener'],
+  ['Book/manifest.json', 'foolscap'],
+  ['content.xml', undefined],
+])('%s tells the format', (path, format) => {
+  expect(packageFormat(openPackage([entry(path)]))).toBe(format);
+});
+
+test('zipping stops when its pause throws', async () => {
+  const pause = () => Promise.reject(new Error('cancelled'));
+  await expect(writeZip([['a', 'x'.repeat(100_000)]], { ...context(), pause })).rejects.toThrow('cancelled');
+});
