@@ -46,7 +46,13 @@ export const styleSheetSchema = schemaFor<StyleSheet>()({
     leftIn: number,
     rightIn: number,
   }),
-  continuations: schemaFor<Continuations>()({ more: text, continued: text, atPageBreaks: flag, afterAction: flag }),
+  continuations: schemaFor<Continuations>()({
+    more: text,
+    continued: text,
+    atPageBreaks: flag,
+    afterAction: flag,
+    splitsAtLines: z.literal(true).optional(),
+  }),
 });
 
 export const titlePageSchema = schemaFor<TitlePage>()({
