@@ -14,4 +14,4 @@ export const appLibrary: Library = createLibrary({
   onError: (error) => void logCrash(error),
 });
 
-export const appCodecTools: CodecTools = { pause: createPace().pause, digest: storageHost.digest };
+export const appCodecTools: CodecTools = { pause: createPace(storageHost).pause, digest: storageHost.digest };

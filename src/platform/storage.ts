@@ -8,6 +8,7 @@ import { storageFiles } from './storageFiles';
 
 export const storageHost: Omit<LibraryHost, 'env'> = {
   files: storageFiles,
+  defer: (resume) => void setTimeout(resume),
   digest: async (bytes) => new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>)),
 };
 

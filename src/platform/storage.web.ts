@@ -39,9 +39,20 @@ function browserTabs(): Tabs {
   };
 }
 
+/** A timer would do, but browsers slow timers down, and in a hidden tab to one a second. */
+function defer(resume: () => void): void {
+  const { port1, port2 } = new MessageChannel();
+  port1.onmessage = () => {
+    port1.close();
+    resume();
+  };
+  port2.postMessage(undefined);
+}
+
 export const storageHost: Omit<LibraryHost, 'env'> = {
   files: storageFiles,
   journal,
+  defer,
   // Web Locks exist only over HTTPS and on loopback.
   tabs: window.isSecureContext ? browserTabs() : undefined,
 };

@@ -21,7 +21,7 @@ export function createContext(host: LibraryHost): Context {
   const turns = new Map<string, Promise<void>>();
   return {
     ...host,
-    ...createPace(),
+    ...createPace(host),
     store: createStore<LibraryState>(() => ({
       status: 'loading',
       summaries: [],

@@ -19,7 +19,7 @@ export function createLibrary(host: LibraryHost): Library {
   const editors = new Editors(context);
 
   host.tabs?.onAnnouncement((id) => {
-    readListing(context, id, false).then((listing) => setListing(context, id, listing), onError);
+    readListing(context, id).then((listing) => setListing(context, id, listing), onError);
   });
 
   async function start(): Promise<void> {

@@ -25,6 +25,8 @@ export interface LibraryHost {
   readonly files: LibraryFiles;
   readonly env: Environment;
   readonly digest?: Digest;
+  /** Calls back once the screen has had a turn. Without it, long work runs unbroken. */
+  readonly defer?: (resume: () => void) => void;
   readonly tabs?: Tabs;
   readonly journal?: Journal;
   /** Hears of every failure that the library handles itself. */

@@ -1,4 +1,5 @@
 import type { Pause } from './folder/hash';
+import type { LibraryHost } from './host';
 
 const SLICE_MS = 8;
 
@@ -8,21 +9,21 @@ export interface Pace {
   hurry(job: () => Promise<void>): Promise<void>;
 }
 
-export function createPace(): Pace {
+export function createPace({ defer }: Pick<LibraryHost, 'defer'>): Pace {
   const sleepers = new Set<() => void>();
   let hurried = 0;
   let sliceStart = Date.now();
 
   return {
     async pause() {
-      if (hurried > 0 || Math.abs(Date.now() - sliceStart) < SLICE_MS) return;
+      if (!defer || hurried > 0 || Math.abs(Date.now() - sliceStart) < SLICE_MS) return;
       await new Promise<void>((resolve) => {
         const wake = (): void => {
           sleepers.delete(wake);
           resolve();
         };
         sleepers.add(wake);
-        setTimeout(wake, 0);
+        defer(wake);
       });
       sliceStart = Date.now();
     },

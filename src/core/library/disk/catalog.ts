@@ -32,17 +32,20 @@ async function mend(context: Context, id: string): Promise<Listing | undefined> 
   }
 }
 
-export async function readListing(context: Context, id: string, mayBePurged = true): Promise<Listing | undefined> {
-  const summary = mayBePurged ? undefined : await readSummary(context, id).catch(context.onError);
+export async function readListing(context: Context, id: string): Promise<Listing | undefined> {
+  const summary = await readSummary(context, id).catch(context.onError);
   return summary ?? context.inTurn(id, () => mend(context, id));
 }
 
 /** One small file is read for each project, however many words it has. */
 export async function readCatalog(context: Context): Promise<Map<string, Listing | undefined>> {
-  const [projects, tombstones] = await Promise.all([context.files.list(PROJECTS), context.files.list(TOMBSTONES)]);
+  const [folders, tombstones] = await Promise.all([context.files.list(PROJECTS), context.files.list(TOMBSTONES)]);
+  const stored = new Set(folders);
   const purged = new Set(tombstones.map((name) => name.replace(/\.json$/, '')));
-  const ids = [...new Set([...projects, ...purged])].filter(isProjectId);
-  return new Map(
-    await Promise.all(ids.map(async (id) => [id, await readListing(context, id, purged.has(id))] as const)),
-  );
+  const read = (id: string): Promise<Listing | undefined> => {
+    if (!purged.has(id)) return readListing(context, id);
+    return stored.has(id) ? context.inTurn(id, () => mend(context, id)) : readTombstone(context, id);
+  };
+  const ids = [...new Set([...stored, ...purged])].filter(isProjectId);
+  return new Map(await Promise.all(ids.map(async (id) => [id, await read(id)] as const)));
 }

@@ -4,7 +4,7 @@ import { AUTOSAVE_DELAY_MS } from '../library';
 
 const UNBROKEN_TYPING_MS = 5000;
 /** Long enough to join the changes of one gesture into one save. */
-const PROMPT_MS = 100;
+const PROMPT_MS = 250;
 const RETRY_MS = [1000, 2000, 4000, 8000, 15_000];
 
 /** Decides when to save. `save` reports its own failures. */

@@ -1,5 +1,5 @@
 import type { Document } from '../../model/document';
-import type { Paragraph } from '../../model/paragraph';
+import { plainText, type Paragraph } from '../../model/paragraph';
 import type { Project } from '../../model/project';
 import { countWords } from '../../model/wordCount';
 
@@ -16,7 +16,7 @@ function sameFields<Value extends { updatedAt: string }>(a: Value, b: Value): bo
   return keys.every((key) => key === 'updatedAt' || a[key] === b[key] || sameItems(a[key], b[key]));
 }
 
-export function documentsById({ documents }: Project): Map<string, Document> {
+function documentsById({ documents }: Project): Map<string, Document> {
   return new Map(documents.map((document) => [document.id, document]));
 }
 
@@ -47,9 +47,12 @@ export function sharedEnds(a: readonly Paragraph[], b: readonly Paragraph[]): { 
 function wordsLost(before: readonly Paragraph[], after: readonly Paragraph[]): number {
   const { head, tail } = sharedEnds(before, after);
   const added = after.slice(head, after.length - tail);
-  const moved = new Set(added);
-  const gone = before.slice(head, before.length - tail).filter((paragraph) => !moved.has(paragraph));
-  return countWords(gone) - (gone.length < MANY_PARAGRAPHS ? countWords(added) : 0);
+  const same = new Set(added);
+  const replaced = before.slice(head, before.length - tail).filter((paragraph) => !same.has(paragraph));
+  if (replaced.length === 0) return 0;
+  const restyled = new Set(added.map(plainText));
+  const gone = replaced.filter((paragraph) => !restyled.has(plainText(paragraph)));
+  return Math.max(countWords(gone) - (gone.length < MANY_PARAGRAPHS ? countWords(added) : 0), 0);
 }
 
 export function isLargeDeletion(before: Project, after: Project): boolean {

@@ -35,6 +35,8 @@ export async function openSession(context: Context, id: string): Promise<Session
   const session = new Session(context, folder, saved);
   session.isRecovered = isRecovered;
   if (isRecovered) reportRecovery(context, loaded);
+  const wasUnreadable = context.store.getState().unreadable.some((project) => project.id === id);
+  if (wasUnreadable) setListing(context, id, summaryOf(manifest));
 
   const entry = context.journal?.read(id);
   if (entry !== undefined) {
