@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from './TextField';
@@ -26,6 +26,10 @@ export function InlineRename({ name, label, limit, onDone }: Props): ReactElemen
   const submit = (): void => {
     if (trimmed !== '' && draft.length <= (limit ?? Infinity)) finish(trimmed);
   };
+
+  // On a phone, going back or scrolling the row out of its list unmounts the field without a blur.
+  const keepDraft = useEffectEvent(() => trimmed !== name && submit());
+  useEffect(() => () => void keepDraft(), []);
 
   return (
     <TextField
