@@ -1,11 +1,10 @@
-import type { PackageEntry } from '@/core/formats/package';
+import { checkEntryCount, type PackageEntry } from '@/core/formats/package';
 
 import { browserEntry, browserFile } from './browserFile';
 import type { DropWatcher } from './fileDrops';
 import type { IncomingFile } from './incoming';
 
 async function entriesOf(root: FileSystemDirectoryEntry): Promise<PackageEntry[]> {
-  const { checkEntryCount } = await import('@/core/formats/package');
   const entries: PackageEntry[] = [];
   const folders = [root];
   for (const folder of folders) {

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { storageProblem } from '@/components/storage/storageProblem';
 import { SelectField } from '@/components/ui/pickers/SelectField';
 import { AppText } from '@/components/ui/primitives/AppText';
 import { Button } from '@/components/ui/primitives/Button';
@@ -33,7 +34,8 @@ export function ImportForm({ bundle, into = NEW_PROJECT, onImported }: Props): R
   const authorName = useSettings((settings) => settings.authorName);
   const [title, setTitle] = useState(bundle.project.title);
   const [choice, setChoice] = useState(into);
-  const [status, setStatus] = useState<'ready' | 'saving' | 'failed'>('ready');
+  const [isSaving, setSaving] = useState(false);
+  const [failure, setFailure] = useState<string>();
   const target = projects.find(({ id }) => id === choice);
   const problem = target ? undefined : nameProblem(title);
 
@@ -49,11 +51,15 @@ export function ImportForm({ bundle, into = NEW_PROJECT, onImported }: Props): R
     return project.id;
   };
   const submit = (): void => {
-    if (problem || status === 'saving') return;
-    setStatus('saving');
+    if (problem || isSaving) return;
+    setSaving(true);
+    setFailure(undefined);
     save().then(
       (projectId) => onImported(projectId, target ? bundle.project.title : title.trim()),
-      () => setStatus('failed'),
+      (error) => {
+        setSaving(false);
+        setFailure(storageProblem(error));
+      },
     );
   };
 
@@ -81,8 +87,8 @@ export function ImportForm({ bundle, into = NEW_PROJECT, onImported }: Props): R
           onSubmitEditing={submit}
         />
       )}
-      {status === 'failed' && <Notice isError message={t('saveFailed')} detail={t('saveFailedDetail')} />}
-      <Button label={t(status === 'saving' ? 'saving' : 'confirm')} disabled={status === 'saving'} onPress={submit} />
+      {failure && <Notice isError message={t('saveFailed')} detail={failure} />}
+      <Button label={t(isSaving ? 'saving' : 'confirm')} disabled={isSaving} onPress={submit} />
     </>
   );
 }

@@ -5,6 +5,7 @@ import { importedProject, type ImportedDocument } from '../importedProject';
 import { during } from '../progress';
 import { UnreadableFile } from '../unreadable';
 import { childOf, parseXmlInSlices } from '../xml';
+import { flagOf } from './readAttributes';
 import { readRunningText } from './readRunningText';
 import { readScript } from './readScript';
 import { readStyles } from './readStyles';
@@ -28,6 +29,8 @@ export async function readFdx(text: string, context: ReadContext): Promise<ReadR
     documents.push({ kind: 'note', paragraphs: further.map((line) => createParagraph('body', line)) });
     simplified.add('long-text');
   }
+  const sceneBreaks = childOf(root, 'MoresAndContinueds', 'SceneBreaks');
+  if (flagOf(sceneBreaks, 'SceneBottomOfPage') || flagOf(sceneBreaks, 'SceneTopOfNext')) simplified.add('formatting');
   const styleSheet = styles.sheet();
   return importedProject(context, { kind: 'screenplay', ...front, styleSheet, documents, cards, simplified });
 }

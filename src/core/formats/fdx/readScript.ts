@@ -5,11 +5,14 @@ import type { Comment } from '../../model/document';
 import { createParagraph, plainText, type Paragraph } from '../../model/paragraph';
 import { eachInSlices } from '../eachInSlices';
 import type { ReadContext, Simplification } from '../format';
+import { importedComment } from '../importedComment';
 import { childOf, childrenOf, textOf, type XmlElement } from '../xml';
 import { UNPRINTED_NOTE_TYPES } from './elements';
 import { flagOf } from './readAttributes';
 import { linesOf, ownText, readParagraph } from './readParagraph';
 import type { ElementStyles } from './readStyles';
+
+const MOST_ANCHOR_MARKS = 1000;
 
 export interface Script {
   readonly id: string;
@@ -38,6 +41,13 @@ function arcBeats(properties: XmlElement | undefined): string[] {
   });
 }
 
+/** Notes are anchored on their whole paragraph, or on its first run when that would take too many marks. */
+function anchored(paragraph: Paragraph, comments: readonly Comment[]): Paragraph {
+  const ids = comments.map(({ id }) => id).sort();
+  const covered = ids.length * paragraph.runs.length > MOST_ANCHOR_MARKS ? 1 : Infinity;
+  return { ...paragraph, runs: paragraph.runs.map((run, at) => (at < covered ? { ...run, comments: ids } : run)) };
+}
+
 /** The paragraphs in reading order, with dual dialogue out of its wrapper. */
 function* flattened(content: XmlElement): Generator<[XmlElement, Partial<Paragraph>?]> {
   for (const element of childrenOf(content, 'Paragraph')) {
@@ -63,17 +73,13 @@ export async function readScript(
 ): Promise<Script> {
   const script: Script = { id: env.newId(), paragraphs: [], comments: [], cards: [], simplified: new Set() };
   const { paragraphs, comments, cards } = script;
-  const createdAt = env.now().toISOString();
-  const anchors = new Map<number, string[]>();
+  /** The notes' texts by the index of their paragraph, or -1. */
+  const notesAt = new Map<number, string[]>();
   const starts: number[] = [];
   let length = 0;
 
   const addComment = (text: string, index: number): void => {
-    if (text === '') return;
-    const id = env.newId();
-    const quotation = paragraphs[index] ? plainText(paragraphs[index]) : '';
-    comments.push({ id, text, quotation, resolved: false, createdAt });
-    if (!anchors.get(index)?.push(id)) anchors.set(index, [id]);
+    if (text !== '' && !notesAt.get(index)?.push(text)) notesAt.set(index, [text]);
   };
   const addParagraph = (paragraph: Paragraph): void => {
     paragraphs.push(paragraph);
@@ -113,10 +119,12 @@ export async function readScript(
     const { Title: title = '', Color: color } = beat.attributes;
     cards.push({ title, summary: linesOf(childOf(beat, 'Content')), color });
   }
-  for (const [index, ids] of anchors) {
-    const paragraph = paragraphs[index];
-    ids.sort();
-    if (paragraph) paragraphs[index] = { ...paragraph, runs: paragraph.runs.map((run) => ({ ...run, comments: ids })) };
+  for (const [index, texts] of notesAt) {
+    const paragraph: Paragraph | undefined = paragraphs[index];
+    const anchor = paragraph && plainText(paragraph);
+    const added = texts.map((text) => importedComment(env, env.newId(), text, anchor));
+    for (const comment of added) comments.push(comment);
+    if (paragraph) paragraphs[index] = anchored(paragraph, added);
   }
   return script;
 }

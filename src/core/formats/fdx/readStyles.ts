@@ -20,6 +20,8 @@ const ALIASES = new Map([
   ['', 'general'],
   ['lyric', 'lyrics'],
 ]);
+/** Further types keep their text as Action. */
+const MOST_STYLES = 200;
 const OUTLINE_LEVEL = /^outline \d$/;
 
 function pageOf(root: XmlElement, standard: PageSetup): PageSetup {
@@ -47,6 +49,7 @@ function continuationsOf(root: XmlElement, standard: Continuations): Continuatio
     continued: breaks?.attributes.DialogueTop ?? standard.continued,
     atPageBreaks: flagOf(breaks, 'BottomOfPage') !== false || flagOf(breaks, 'TopOfNext') === true,
     afterAction: flagOf(breaks, 'AutomaticCharacterContinueds') ?? standard.afterAction,
+    ...(flagOf(childOf(root, 'PageLayout'), 'BreakDialogueAndActionAtSentences') === false && { splitsAtLines: true }),
   };
 }
 
@@ -94,8 +97,8 @@ export function readStyles(root: XmlElement, standard: StyleSheet): ElementStyle
     if (hidden || name === 'outline body') return styles.get('synopsis')!;
     // A writer's own "Section" or "Synopsis" element prints, unlike ours.
     const slot = builtIn.has(name) && name in UNPRINTED_NOTE_TYPES ? `${name} element` : name;
-    if (!styles.has(slot)) styles.set(slot, custom(name, type));
-    return styles.get(slot)!;
+    if (!styles.has(slot) && styles.size < MOST_STYLES) styles.set(slot, custom(name, type));
+    return styles.get(slot) ?? styles.get('action')!;
   };
 
   return {

@@ -59,9 +59,16 @@ export function settings(project: Project): string[] {
       runningText('Header', header, project),
       runningText('Footer', footer, project),
     ]),
-    block('PageLayout', { ...margins, HeaderMargin: 36, FooterMargin: 36, BreakDialogueAndActionAtSentences: 'Yes' }, [
-      xmlTag('PageSize', { Height: height.toFixed(2), Width: width.toFixed(2) }),
-    ]),
+    block(
+      'PageLayout',
+      {
+        ...margins,
+        HeaderMargin: 36,
+        FooterMargin: 36,
+        BreakDialogueAndActionAtSentences: yesNo(!continuations.splitsAtLines),
+      },
+      [xmlTag('PageSize', { Height: height.toFixed(2), Width: width.toFixed(2) })],
+    ),
     ...styles
       .filter(({ key }) => !UNPRINTED_NOTE_TYPES[key])
       .map((style) => elementSettings(style, project.styleSheet)),

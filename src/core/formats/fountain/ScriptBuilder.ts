@@ -24,6 +24,8 @@ export class ScriptBuilder implements InlineSink {
   private waiting: string[] = [];
   /** The runs of the latest paragraph that has a word. */
   private worded: DraftRun[] | undefined;
+  /** The ids on the latest word, once a note is anchored there. */
+  private anchored: string[] | undefined;
   private inLine = false;
   private lineHasWord = false;
 
@@ -73,6 +75,7 @@ export class ScriptBuilder implements InlineSink {
     } else this.runs.push(run);
     if (!hasWord) return;
     this.worded = this.runs;
+    this.anchored = undefined;
     this.lineHasWord = true;
   }
 
@@ -90,8 +93,8 @@ export class ScriptBuilder implements InlineSink {
     }
     if (text.trim() === '') return;
     const id = this.takeNote(text.trim());
-    if (this.worded && (this.lineHasWord || !this.inLine || beforeSpace)) anchorOnLastWord(this.worded, id);
-    else this.waiting.push(id);
+    const followsWord = this.lineHasWord || !this.inLine || beforeSpace;
+    (this.worded && followsWord ? (this.anchored ??= anchorOnLastWord(this.worded)) : this.waiting).push(id);
   }
 
   finish(): Paragraph[] {
@@ -102,14 +105,16 @@ export class ScriptBuilder implements InlineSink {
   }
 }
 
-function anchorOnLastWord(runs: DraftRun[], id: string): void {
+/** Makes the last word a run of its own, and returns the list of its comments' ids. */
+function anchorOnLastWord(runs: DraftRun[]): string[] {
   let index = runs.length - 1;
   while (runs[index].omitted || runs[index].text.trim() === '') index--;
   const run = runs[index];
-  if (run.comments) return void run.comments.push(id);
+  if (run.comments) return run.comments;
   const end = run.text.trimEnd().length;
   let start = end;
   while (start > 0 && !isBlank(run.text[start - 1])) start--;
-  const word = { ...run, text: run.text.slice(start, end), comments: [id] };
+  const word = { ...run, text: run.text.slice(start, end), comments: [] };
   runs.splice(index, 1, { ...run, text: run.text.slice(0, start) }, word, { ...run, text: run.text.slice(end) });
+  return word.comments;
 }

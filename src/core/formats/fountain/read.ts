@@ -4,6 +4,7 @@ import type { Environment } from '../../model/environment';
 import { plainText, type Paragraph } from '../../model/paragraph';
 import { scenesOf } from '../../model/scenes';
 import type { ReadContext, ReadResult } from '../format';
+import { importedComment } from '../importedComment';
 import { importedProject } from '../importedProject';
 import { parseLines, prepareLines } from './parse';
 import { readTitlePage } from './titlePage';
@@ -43,11 +44,9 @@ export async function readFountain(text: string, context: ReadContext): Promise<
 
   const id = env.newId();
   const cards = linkSynopses(env, paragraphs, id);
-  const createdAt = env.now().toISOString();
-  const comments = [...notes].map(([noteId, note]) => {
-    const quotation = anchorsOf(paragraphs).get(noteId)?.text ?? '';
-    return { id: noteId, text: note, quotation, resolved: false, createdAt };
-  });
+  const comments = [...notes].map(([noteId, note]) =>
+    importedComment(env, noteId, note, anchorsOf(paragraphs).get(noteId)?.text),
+  );
   const documents = [{ id, paragraphs, comments }];
   return importedProject(context, { kind: 'screenplay', ...front?.findings, documents, cards });
 }

@@ -53,7 +53,12 @@ class LineWriter {
 
   words(text: string, emphasis: Emphasis): void {
     const core = text.trim();
-    if (core === '') return void (this.space += text);
+    if (core === '') {
+      // A bare space between two underlined words must not be underlined with them.
+      if (text !== '' && !emphasis.underline) this.emphasise({ ...this.active, underline: undefined }, false);
+      this.space += text;
+      return;
+    }
     this.space += text.slice(0, text.indexOf(core));
     this.emphasise(emphasis, true);
     const escaped = escapeText(core);

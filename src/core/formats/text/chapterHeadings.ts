@@ -14,6 +14,8 @@ const DIVISION = new RegExp(
   `^(?:(?:part|partie|parte|book|livre|libro)\\s+${NUMBER}|${NUMBER} (?:partie|parte)|prolog(?:ue|o)|prólogo|[eé]pilogue|ep[ií]logo)${ENDS_WORD}`,
   'i',
 );
+/** Those two take long to compile, and most texts never need them. */
+const LIKELY = /^(?:chap|cap[ií]t|part(?:ie|e)?\s|book\s|li[vb]r[eo]\s|pr[oó]log|[eé]p[ií]log|\S+ parti?e\b)/i;
 const LONGEST_CHAPTER_HEADING = 400;
 const LONGEST_SHORT_HEADING = 80;
 
@@ -21,6 +23,7 @@ const LONGEST_SHORT_HEADING = 80;
 export function chapterLabel(text: string): string | undefined {
   if (text.length > LONGEST_CHAPTER_HEADING) return undefined;
   const line = text.trim();
+  if (!LIKELY.test(line)) return undefined;
   const isShort = line.length <= LONGEST_SHORT_HEADING;
   const label = (CHAPTER.exec(line) ?? (isShort ? DIVISION.exec(line) : null))?.[0];
   if (label === undefined) return undefined;

@@ -71,6 +71,5 @@ export const importStrings = {
   confirm: 'Import',
   saving: 'Importing…',
   imported: '“{{title}}” was imported.',
-  saveFailed: 'The import could not be saved',
-  saveFailedDetail: 'Nothing was changed. Check that there is free space and that the project is not open elsewhere.',
+  saveFailed: 'The import could not be saved, and nothing was changed',
 } as const;

@@ -74,7 +74,5 @@ export const importStrings: Translation<typeof english> = {
   confirm: 'Importar',
   saving: 'Importando…',
   imported: 'Se importó «{{title}}».',
-  saveFailed: 'No se pudo guardar la importación',
-  saveFailedDetail:
-    'No se cambió nada. Comprueba que hay espacio libre y que el proyecto no está abierto en otro lugar.',
+  saveFailed: 'No se pudo guardar la importación y no se cambió nada',
 };

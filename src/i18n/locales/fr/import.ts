@@ -74,7 +74,5 @@ export const importStrings: Translation<typeof english> = {
   confirm: 'Importer',
   saving: 'Importation…',
   imported: '«\u00a0{{title}}\u00a0» a été importé.',
-  saveFailed: 'L’importation n’a pas pu être enregistrée',
-  saveFailedDetail:
-    'Rien n’a été modifié. Vérifiez qu’il reste de la place et que le projet n’est pas ouvert ailleurs.',
+  saveFailed: 'L’importation n’a pas pu être enregistrée, et rien n’a été modifié',
 };

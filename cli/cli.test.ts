@@ -1,0 +1,125 @@
+import { execFileSync, spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import {
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { readPdf } from '@test/support/pdf';
+import { SLACK_WATER } from '@test/support/scripts';
+
+import { version } from '../package.json';
+import { parseCommand } from './options';
+
+// Outside the project, so that the bundle cannot lean on node_modules.
+const root = mkdtempSync(join(tmpdir(), 'foolscap-'));
+const command = join(root, 'cli/foolscap.js');
+let folder: string;
+
+const foolscap = (...args: string[]) =>
+  spawnSync(process.execPath, [command, ...args], { cwd: folder, encoding: 'utf8' });
+const contentOf = (name: string) => readFileSync(join(folder, name), 'utf8');
+
+function convert(...args: string[]) {
+  expect(foolscap('convert', ...args)).toMatchObject({ status: 0, stdout: '' });
+}
+
+beforeAll(() => execFileSync(process.execPath, [join(__dirname, '../scripts/build-cli.mjs'), root]));
+afterAll(() => rmSync(root, { recursive: true }));
+beforeEach(() => {
+  folder = mkdtempSync(join(root, 'case-'));
+  writeFileSync(join(folder, 'script.fountain'), SLACK_WATER);
+});
+
+test('a script becomes a PDF by the flags', async () => {
+  convert('script.fountain', 'out.PDF', '--paper', 'A4', '--title', 'Harbor', '--anonymous', '--scene-numbers');
+  const { pages, fonts } = await readPdf(readFileSync(join(folder, 'out.PDF')));
+  expect(pages[0].width).toBeCloseTo(595.28, 1);
+  expect(pages[0].text).toContain('HARBOR');
+  expect(pages[1].text).toMatch(/2\s*THE OPEN SEA/);
+  expect(JSON.stringify(pages)).not.toContain('Quill');
+  expect(JSON.stringify(fonts)).toContain('CourierPrime');
+  expect(readdirSync(join(root, 'cli/fonts'))).toContain('CourierPrime-LICENSE.txt');
+});
+
+test('a script passes through the formats that hold it whole', () => {
+  convert('script.fountain', 'a.foolscap');
+  convert('a.foolscap', 'b.fountain');
+  expect(contentOf('b.fountain')).toBe(SLACK_WATER);
+  convert('b.fountain', 'c.fdx', '--no-title-page');
+  expect(contentOf('c.fdx')).not.toContain('TitlePage');
+});
+
+test('prose passes through a Scrivener folder, Word and RTF', () => {
+  const text = 'Chapter 1\n\nSalt, said Inés.\n\n\nChapter 2\n\nTar.\n';
+  writeFileSync(join(folder, 'book.txt'), text);
+  convert('book.txt', 'Book.scriv');
+  convert('Book.scriv/', 'a.docx');
+  convert('a.docx', 'b.rtf');
+  convert('b.rtf', 'c.txt');
+  expect(contentOf('c.txt')).toBe(text);
+});
+
+test.each([
+  [['broken.fdx', 'old.pdf'], 'Could not read this file'],
+  [['missing.txt', 'old.pdf'], 'no such file'],
+  [['chinese.txt', 'old.pdf'], '海'],
+  [['chinese.txt', 'new.fdx'], 'screenplays only'],
+  [['script.fountain', 'link.fountain'], 'overwrite the input'],
+  [['script.fountain', 'nowhere/new.pdf'], 'no folder'],
+  [['script.fountain', 'new.epub'], 'extension'],
+])('convert %j fails and touches nothing', (args, message) => {
+  const files = { 'broken.fdx': '<FinalDraft><Content>', 'chinese.txt': '海', 'old.pdf': 'old' };
+  for (const [name, content] of Object.entries(files)) writeFileSync(join(folder, name), content);
+  symlinkSync('script.fountain', join(folder, 'link.fountain'));
+  const snapshot = () => readdirSync(folder).map((name) => [name, contentOf(name)]);
+  const before = snapshot();
+  const { status, stderr } = foolscap('convert', ...args);
+  expect(status).toBeGreaterThan(0);
+  expect(stderr).toMatch(new RegExp(`^foolscap: .*${message}.*\\n$`));
+  expect(snapshot()).toEqual(before);
+});
+
+test.each([
+  [['convert', 'a'], 'two files'],
+  [['convert', 'a', 'b', '--paper', 'legal'], 'letter or a4'],
+  [['convert', 'a', 'b', '--title', ' '], '1 to 120'],
+  [['convert', 'a', 'b', '--title-page', '--no-title-page'], 'contradict'],
+  [['--port', '80a'], 'a number'],
+  [['--colour'], '--colour'],
+  [['export'], 'no command'],
+])('%j is wrong usage', (args, message) => {
+  expect(() => parseCommand(args)).toThrow(message);
+});
+
+test('it has help, a version and a fixed port', () => {
+  expect(foolscap('convert', '--help').stdout).toContain('--scene-numbers');
+  expect(foolscap('--version').stdout).toBe(`${version}\n`);
+  expect(parseCommand([])).toEqual({ name: 'serve', port: 4747, opensBrowser: true });
+});
+
+test('it serves the app on loopback, and says when the port is busy', async () => {
+  expect(existsSync(join(root, 'web'))).toBe(false);
+  expect(foolscap('--no-open').stderr).toContain('npm run build:web');
+  mkdirSync(join(root, 'web'));
+  writeFileSync(join(root, 'web/index.html'), 'The app');
+  const server = spawn(process.execPath, [command, '--port', '0', '--no-open']);
+  try {
+    const [address, port] = /http:\/\/127\.0\.0\.1:(\d+)/.exec(String(await once(server.stdout, 'data')))!;
+    expect(await (await fetch(`${address}/project/1`)).text()).toBe('The app');
+    expect(foolscap('--port', port, '--no-open')).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining('is in use'),
+    });
+  } finally {
+    server.kill();
+  }
+});
