@@ -14,7 +14,7 @@ function completeGlobalDecoder(): void {
 /** The text of a file as people save it: without its BOM, with composed accents and with LF line ends. */
 export async function decodeText(bytes: Uint8Array): Promise<string> {
   completeGlobalDecoder();
-  // Loaded here, so that its megabyte stays out of the chunk that several readers share with the first screen.
+  // Loaded here, so that only an import pays for it. The bundles leave its models out: see scripts/leanChardet.js.
   const { chardet } = await import('jschardet');
   // With the default `maxBytes`, an accent late in a long file is misread.
   const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: Math.max(bytes.length, 1) });

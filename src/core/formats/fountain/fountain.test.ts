@@ -48,6 +48,10 @@ describe('reading', () => {
     expect(elementsOf(await readText(text))).toEqual(elements);
   });
 
+  test('spaces at the end of every line change nothing', async () => {
+    expect(await paragraphsOf(SLACK_WATER.replace(/\n/g, '  \n'))).toEqual(await paragraphsOf(SLACK_WATER));
+  });
+
   test('attributes', async () => {
     expect(await paragraphsOf('INT. A #I-1-A#\n\n@McKAY\nA.\n\nAL ^\nB.\n\n===\n\n## Two\n\n>END<')).toMatchObject([
       { sceneNumber: 'I-1-A', runs: [{ text: 'INT. A' }] },

@@ -81,9 +81,16 @@ export function* parseLines(lines: readonly Line[], script: ScriptBuilder): Gene
   return script.finish();
 }
 
+/** Spaces at a line's end mean something in Fountain, but not when a program has put them on every line. */
+function withoutPadding(lines: string[]): string[] {
+  const filled = lines.filter((line) => line !== '');
+  const padded = filled.filter((line) => line.endsWith(' ') || line.endsWith('\t'));
+  return padded.length > 1 && padded.length >= filled.length * 0.9 ? lines.map((line) => line.trimEnd()) : lines;
+}
+
 export function prepareLines(source: string, takeNote?: NoteTaker): { lines: Line[]; script: ScriptBuilder } {
   const { text, asides } = splitAsides(source);
-  return { lines: text.split('\n').map(toLine), script: new ScriptBuilder(asides, takeNote) };
+  return { lines: withoutPadding(text.split('\n')).map(toLine), script: new ScriptBuilder(asides, takeNote) };
 }
 
 /** The paragraphs of some Fountain with no title page, such as pasted text. Its notes stay in place, unprinted. */
