@@ -1,6 +1,16 @@
 import fc from 'fast-check';
 
-import { attributeOf, childOf, escapeXml, parseXml, parseXmlInSlices, textOf, XML_DEPTH_LIMIT, xmlTag } from './xml';
+import {
+  attributeOf,
+  childOf,
+  escapeXml,
+  parseXml,
+  parseXmlInSlices,
+  textOf,
+  XML_DEPTH_LIMIT,
+  XML_TAG_LIMIT,
+  xmlTag,
+} from './xml';
 
 const refusal = (reason: string) => expect.objectContaining({ name: 'UnreadableFile', reason });
 
@@ -22,6 +32,10 @@ test('nesting is read up to the limit and refused past it', () => {
   const nested = (depth: number) => '<a>'.repeat(depth) + 'x' + '</a>'.repeat(depth);
   expect(textOf(parseXml(nested(XML_DEPTH_LIMIT)))).toBe('x');
   expect(() => parseXml(nested(XML_DEPTH_LIMIT + 1))).toThrow(refusal('too-deep'));
+});
+
+test('too many tags are refused before any is built', () => {
+  expect(() => parseXml(`<a>${'<b/>'.repeat(XML_TAG_LIMIT)}</a>`)).toThrow(refusal('too-large'));
 });
 
 test('long XML is read in slices, whichever character a slice ends on', async () => {

@@ -13,7 +13,18 @@ export interface XmlElement {
 export type XmlNode = XmlElement | string;
 
 export const XML_DEPTH_LIMIT = 256;
+/** Each tag takes far more memory as an element than as text, and a small zip can hold millions. */
+export const XML_TAG_LIMIT = 4_000_000;
 const SLICE_LENGTH = 1 << 16;
+
+const NO_CHILDREN: XmlNode[] = [];
+
+function checkTagCount(xml: string): void {
+  if (xml.length <= XML_TAG_LIMIT) return;
+  for (let tags = 0, at = xml.indexOf('<'); at >= 0; at = xml.indexOf('<', at + 1)) {
+    if (++tags > XML_TAG_LIMIT) throw new UnreadableFile('too-large', `The XML has more than ${XML_TAG_LIMIT} tags.`);
+  }
+}
 
 /** saxes knows only the five standard entities and never reads a DTD, so nothing is fetched or expanded. */
 function treeBuilder(): { write(text: string): void; finish(): XmlElement } {
@@ -24,11 +35,11 @@ function treeBuilder(): { write(text: string): void; finish(): XmlElement } {
   parser.on('error', ({ message }) => {
     throw new UnreadableFile('damaged', `The XML is not well formed: ${message}`);
   });
-  parser.on('opentag', ({ name, attributes }) => {
+  parser.on('opentag', ({ name, attributes, isSelfClosing }) => {
     if (open.length > XML_DEPTH_LIMIT) {
       throw new UnreadableFile('too-deep', `The XML is nested more than ${XML_DEPTH_LIMIT} levels deep.`);
     }
-    const children: XmlNode[] = [];
+    const children: XmlNode[] = isSelfClosing ? NO_CHILDREN : [];
     open[open.length - 1].push({ name: name.slice(name.indexOf(':') + 1), attributes, children });
     open.push(children);
   });
@@ -46,6 +57,7 @@ function treeBuilder(): { write(text: string): void; finish(): XmlElement } {
 
 /** Returns the root element, or throws `UnreadableFile`. */
 export function parseXml(text: string): XmlElement {
+  checkTagCount(text);
   const builder = treeBuilder();
   builder.write(text.trimStart());
   return builder.finish();
@@ -53,6 +65,7 @@ export function parseXml(text: string): XmlElement {
 
 /** `parseXml` for long texts: it awaits `pause` with its progress from 0 to 1. */
 export async function parseXmlInSlices(text: string, pause: (progress: number) => Promise<void>): Promise<XmlElement> {
+  checkTagCount(text);
   const builder = treeBuilder();
   const xml = text.trimStart();
   for (let start = 0; start < xml.length; start += SLICE_LENGTH) {

@@ -5,8 +5,15 @@ import { integer, valueOf } from './properties';
 /** Gives the next marker of a list, such as "3. " or "Chapter IV ", and counts it. */
 export type ListCounter = (listId: string, level: number) => string;
 
+interface Level {
+  readonly start: number | undefined;
+  readonly format: string | undefined;
+  /** Such as "Chapter %1". */
+  readonly pattern: string;
+}
+
 interface List {
-  readonly levels: ReadonlyMap<number | undefined, XmlElement>;
+  readonly levels: ReadonlyMap<number | undefined, Level>;
   readonly starts: ReadonlyMap<number | undefined, number | undefined>;
   readonly counts: number[];
 }
@@ -39,12 +46,18 @@ function numeral(count: number, format: string = ''): string {
 
 const levelOf = (element: XmlElement): number | undefined => integer(attributeOf(element, 'ilvl'));
 
+const readLevel = (level: XmlElement): Level => ({
+  start: integer(valueOf(level, 'start')),
+  format: valueOf(level, 'numFmt'),
+  pattern: (valueOf(level, 'lvlText') ?? '').slice(0, LONGEST_PATTERN),
+});
+
 /** DOCX stores no markers, only the rules to count them by. Chapters are often numbered this way. */
 export function readNumbering(root: XmlElement | undefined): ListCounter {
   const definitions = new Map(
     childrenOf(root, 'abstractNum').map((definition) => [
       attributeOf(definition, 'abstractNumId'),
-      new Map(childrenOf(definition, 'lvl').map((level) => [levelOf(level), level])),
+      new Map(childrenOf(definition, 'lvl').map((level) => [levelOf(level), readLevel(level)])),
     ]),
   );
   const lists = new Map<string | undefined, List>();
@@ -59,14 +72,13 @@ export function readNumbering(root: XmlElement | undefined): ListCounter {
     const list = lists.get(listId);
     if (!list?.levels.has(level) || level < 0 || level > DEEPEST_LEVEL) return '';
     const { levels, starts, counts } = list;
-    const first = (at: number): number => starts.get(at) ?? integer(valueOf(levels.get(at), 'start')) ?? 1;
+    const first = (at: number): number => starts.get(at) ?? levels.get(at)?.start ?? 1;
     counts[level] = counts[level] === undefined ? first(level) : counts[level] + 1;
     counts.length = level + 1;
-    const pattern = (valueOf(levels.get(level), 'lvlText') ?? '').slice(0, LONGEST_PATTERN);
     return listMarker(
-      pattern.replace(/%([1-9])/g, (_, digit: string) => {
+      levels.get(level)!.pattern.replace(/%([1-9])/g, (_, digit: string) => {
         const at = Number(digit) - 1;
-        return numeral(counts[at] ?? first(at), valueOf(levels.get(at), 'numFmt'));
+        return numeral(counts[at] ?? first(at), levels.get(at)?.format);
       }),
     );
   };

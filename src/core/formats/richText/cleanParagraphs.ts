@@ -8,6 +8,7 @@ import type { SourceParagraph } from './source';
 /** A paragraph in canonical form, without the tabs or spaces that were typed to indent it. */
 export interface CleanParagraph extends SourceParagraph {
   readonly text: string;
+  readonly wasTabbed?: boolean;
 }
 
 const NEEDS_CLEANING = /[^\t\n -~\xa0-\xac\xae-\u02ff\u2010-\u2027]/;
@@ -33,7 +34,7 @@ function clean(paragraph: SourceParagraph): CleanParagraph {
   if (start === 0) return { ...paragraph, runs, text };
   const tabs = text.slice(0, start).split('\t').length - 1;
   const leftIndent = paragraph.leftIndent + tabs * TAB_TWIPS + (start - tabs) * SPACE_TWIPS;
-  return { ...paragraph, leftIndent, runs: sliceRuns(runs, start), text: text.slice(start) };
+  return { ...paragraph, leftIndent, wasTabbed: tabs > 0, runs: sliceRuns(runs, start), text: text.slice(start) };
 }
 
 /** A page break passes over blank lines to the next text, and takes the place of those before it. */

@@ -1,11 +1,10 @@
-import { plainText, type Run } from '../../model/paragraph';
+import { plainText, type Marks, type Run } from '../../model/paragraph';
 import { UnreadableFile } from '../unreadable';
 import type { ReadingNotes } from './readingNotes';
-import { PLAIN_FORMAT, type Emphasis, type SourceFormat, type SourceParagraph } from './source';
+import { PLAIN_FORMAT, type SourceFormat, type SourceParagraph } from './source';
 
 /** Each run lists the comments on it, so without a limit their number would multiply the text's size. */
 const OVERLAPPING_COMMENTS_LIMIT = 100;
-export const PARAGRAPH_LIMIT = 500_000;
 
 const LONGEST_WORD = 40;
 const LAST_WORD = /\S+\s*$/;
@@ -14,6 +13,7 @@ const LAST_WORD = /\S+\s*$/;
 export class TextCollector {
   readonly paragraphs: SourceParagraph[] = [];
   private runs: Run[] = [];
+  private lastMarks: Marks | undefined;
   private startsPage = false;
   private hiddenText = '';
   private boxes: (readonly SourceParagraph[])[] = [];
@@ -24,12 +24,17 @@ export class TextCollector {
 
   constructor(readonly notes: ReadingNotes) {}
 
-  addText(text: string, emphasis: Emphasis): void {
+  addText(text: string, emphasis: Marks): void {
     if (text === '') return;
     this.keepHiddenText();
-    if (this.openComments.length === 0) this.runs.push({ text, ...emphasis });
-    else this.runs.push({ text, ...emphasis, comments: this.openComments });
-    for (const id of this.openComments) this.anchored.add(id);
+    const comments = this.openComments.length > 0 ? this.openComments : emphasis.comments;
+    const last = this.runs[this.runs.length - 1];
+    // Text outside the code page comes a character at a time.
+    const continues = last && emphasis === this.lastMarks && comments === last.comments;
+    this.notes.count('characters', text.length);
+    if (continues) this.runs[this.runs.length - 1] = { ...last, text: last.text + text };
+    else this.startRun({ text, ...emphasis, ...(comments && { comments }) });
+    this.lastMarks = emphasis;
     if (this.waitingComments.length > 0) this.waitingComments.splice(0).forEach((id) => this.anchorHere(id));
   }
 
@@ -77,8 +82,9 @@ export class TextCollector {
     if (format.isDropCapital) return;
     this.keepHiddenText();
     const startsPage = this.startsPage || format.startsPage;
-    this.push({ ...format, startsPage, runs: this.runs });
-    for (const box of this.boxes.splice(0)) for (const paragraph of box) this.push(paragraph);
+    this.notes.count('paragraphs');
+    this.paragraphs.push({ ...format, startsPage, runs: this.runs });
+    for (const box of this.boxes.splice(0)) for (const paragraph of box) this.paragraphs.push(paragraph);
     this.runs = [];
     this.startsPage = false;
   }
@@ -94,10 +100,10 @@ export class TextCollector {
     return this.paragraphs.map(plainText).join('\n');
   }
 
-  private push(paragraph: SourceParagraph): void {
-    if (this.paragraphs.push(paragraph) > PARAGRAPH_LIMIT) {
-      throw new UnreadableFile('too-large', `The text has more than ${PARAGRAPH_LIMIT} paragraphs.`);
-    }
+  private startRun(run: Run): void {
+    this.notes.count('changes of format');
+    this.runs.push(run);
+    for (const id of this.openComments) this.anchored.add(id);
   }
 
   private keepHiddenText(): void {
@@ -109,8 +115,7 @@ export class TextCollector {
 
   private anchorHere(id: string): void {
     let index = this.runs.length - 1;
-    const earliest = index - LONGEST_WORD;
-    while (index >= 0 && index > earliest && this.runs[index].text.slice(-LONGEST_WORD).trim() === '') index--;
+    if (this.runs[index]?.text.slice(-LONGEST_WORD).trim() === '') index--;
     const run = this.runs[index];
     const word = run && LAST_WORD.exec(run.text.slice(-LONGEST_WORD))?.[0];
     if (!word) {
@@ -127,5 +132,6 @@ export class TextCollector {
     ];
     this.runs.splice(index, 1, ...pieces.filter(({ text }) => text !== ''));
     this.anchored.add(id);
+    this.lastMarks = undefined;
   }
 }

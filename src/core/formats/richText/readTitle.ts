@@ -26,11 +26,11 @@ export function readTitle(source: SourceText, all: readonly CleanParagraph[]): T
   };
   const fields: Partial<Record<TitleField, string>> = {};
   let count = 0;
-  for (const { styleName, text, leftIndent } of all) {
+  for (const { styleName, text, wasTabbed } of all) {
     const field = FIELDS_BY_STYLE.get(styleName);
     if (!field && (text !== '' || count === 0)) break;
     // With no contact details the count is alone on its line, and its tab was taken for an indent.
-    const whole = field === 'contact' && leftIndent > 0 ? `\t${text}` : text;
+    const whole = field === 'contact' && wasTabbed ? `\t${text}` : text;
     if (field) fields[field] = fields[field] ? `${fields[field]}\n${whole}` : whole;
     count++;
   }

@@ -58,7 +58,7 @@ const applyStyle: Control = ({ state, declared }, value = 0) => {
 };
 
 /** The control words that add to the text or change how it looks. */
-export const TEXT_CONTROLS: readonly (readonly [string, Control])[] = [
+export const TEXT_CONTROLS: ReadonlyMap<string, Control> = new Map<string, Control>([
   ...Object.entries(CHARACTERS).map(([name, text]): [string, Control] => [name, (reader) => reader.addText(text)]),
   ...each(UNDERLINES, switchFor('underline')),
   ...each(OTHER_FORMATTING, noting('formatting')),
@@ -92,4 +92,4 @@ export const TEXT_CONTROLS: readonly (readonly [string, Control])[] = [
   ['mac', ({ declared }) => void (declared.codePage = MAC_ROMAN)],
   ['ansicpg', ({ declared }, value) => void (declared.codePage = value || declared.codePage)],
   ['deff', ({ declared }, value = 0) => void (declared.defaultFont = value)],
-];
+]);

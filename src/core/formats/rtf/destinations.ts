@@ -6,6 +6,8 @@ import { fontTable, styleTable } from './declarations';
 import type { Control, Destination, Interpreter } from './state';
 
 const NOWHERE: Destination = { text: () => undefined };
+/** Only a link's address is ever looked for. */
+const LONGEST_INSTRUCTIONS = 200;
 const SCRIVENER_COMMENT = /scrivcmt:\/\/([\w-]+)/;
 
 /** Gathers a group's text, and hands it over when the group ends. */
@@ -55,7 +57,10 @@ const annotation: Control = (reader) => {
 
 const instructions: Control = (reader) => {
   const { field } = reader.state;
-  capture(reader, (text) => void (field && (field.instructions += text)));
+  capture(
+    reader,
+    (text) => void (field && (field.instructions = (field.instructions + text).slice(0, LONGEST_INSTRUCTIONS))),
+  );
 };
 
 const fieldResult: Control = (reader) => {

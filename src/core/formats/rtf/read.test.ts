@@ -1,5 +1,6 @@
 import { commentsOf, linesOf, read, readRtfText } from '@test/support/wordProcessing';
 
+import { TEXT_LIMITS } from '../richText/readingNotes';
 import { RTF_DEPTH_LIMIT } from './tokens';
 
 const { raw } = String;
@@ -42,6 +43,11 @@ test('a NUL after the last brace and a BOM before the first change nothing', asy
   expect(linesOf(await read(new TextEncoder().encode("\ufeff{\\rtf1 niña \\'e9}")))).toEqual(['niña é']);
 });
 
+test('unescaped text is UTF-8 when it can be, and otherwise in its code page', async () => {
+  expect(linesOf(await read(new TextEncoder().encode('{\\rtf1\\ansicpg1252 Она 😀}')))).toEqual(['Она 😀']);
+  expect(linesOf(await readRtfText('{\\rtf1\\ansicpg1251 \xce\xed\xe0}'))).toEqual(['Она']);
+});
+
 test('footnotes, annotations and hidden text become comments on their words', async () => {
   const result = await rtf(
     raw`The tide{\super\chftn}{\footnote\pard\chftn  Spring.\par Twice a month.} tu{\*\atrfstart 7}rned\par ` +
@@ -54,6 +60,12 @@ test('footnotes, annotations and hidden text become comments on their words', as
     ['six', 'or so'],
   ]);
   expect(result.simplified).toContain('footnotes');
+});
+
+test('two comments on one anchor are both kept', async () => {
+  const note = (text: string) => raw`{\*\annotation{\*\atnref 1}${text}}`;
+  const result = await rtf(raw`{\*\atrfstart 1}tide{\*\atrfend 1}${note('Why?')}${note('The moon.')}`);
+  expect(commentsOf(result).map(([, text]) => text)).toEqual(['Why?', 'The moon.']);
 });
 
 test('chapters split at heading styles, whatever their names, under a title', async () => {
@@ -92,6 +104,7 @@ test('a script laid out with indents is read as one', async () => {
 test.each([
   ['cut short', raw`{\rtf1 One.\par Tw`, 'damaged'],
   ['cut inside a skipped group', raw`{\rtf1 One.{\pict 00`, 'damaged'],
+  ['with too many paragraphs', `{\\rtf1 ${'\\par'.repeat(TEXT_LIMITS.paragraphs + 1)}}`, 'too-large'],
   ['nested past the limit', `{\\rtf1 ${'{'.repeat(RTF_DEPTH_LIMIT)}`, 'too-deep'],
   [
     'with comments piled past the limit',

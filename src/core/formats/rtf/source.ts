@@ -1,8 +1,9 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 
 import { decodeText } from '../decode';
 
-const BYTE_ORDER_MARK = /^(?:\xef\xbb\xbf|\xff\xfe|\xfe\xff)/;
+const UTF_16_MARK = /^(?:\xff\xfe|\xfe\xff)/;
 const BEYOND_ASCII = /[\x80-\uffff]+/g;
 
 /** RTF that is already text, as it is inside XML, with its other characters spelled as RTF spells them. */
@@ -11,8 +12,13 @@ export function sourceOfText(text: string): string {
   return text.replace(BEYOND_ASCII, (characters) => `{\\uc0${characters.replace(/[^]/g, spell)}}`);
 }
 
-/** A file as the parser takes it, one byte a character. One with a BOM has been through a text editor, and is text. */
+/**
+ * A file as the parser takes it, one byte a character. One that a text editor or a template has left in Unicode is
+ * read as text, whatever code page it names.
+ */
 export async function sourceOfBytes(bytes: Uint8Array): Promise<string> {
   const source = latin1toString(bytes);
-  return BYTE_ORDER_MARK.test(source) ? sourceOfText(await decodeText(bytes)) : source;
+  const isUtf8 =
+    source.search(BEYOND_ASCII) >= 0 && !source.includes('\\bin') && !utf8toStringLoose(bytes).includes('\ufffd');
+  return isUtf8 || UTF_16_MARK.test(source) ? sourceOfText(await decodeText(bytes)) : source;
 }
