@@ -46,7 +46,7 @@ function chooseBreak(flow: Flow, units: readonly Unit[]): Break {
   if (excess <= 0) return chosen;
   // (MORE) does not fit in the margin, so the text must make room for it.
   const limit = frame.height + SLACK - excess;
-  const overflowing = units.findIndex((unit) => unit.bottom > limit);
+  const overflowing = units.findIndex((unit, at) => unit.bottom > limit || at === units.length - 1);
   const fewer = units.slice(0, overflowing + 1);
   return scriptBreak(flow, fewer, limit) ?? lastResort(fewer, limit);
 }
@@ -112,7 +112,8 @@ export function fillPage(flow: Flow, start: Cursor, firstTop: number): FilledPag
     // A blank line under a heading must not let the heading end the page.
     const keepWithNext = !dual && (setting.keepWithNext || (isBlank(block) && above?.keepWithNext === true));
     units.push({ index, block, lines, top, bottom, cue, keepWithNext, columns });
-    if (bottom > height + SLACK) return cutAt(flow, units, chooseBreak(flow, units), resumption);
+    const hang = dual ? 0 : lines[lines.length - 1].hang;
+    if (bottom - hang > height + SLACK) return cutAt(flow, units, chooseBreak(flow, units), resumption);
     speaker = setting.role === 'cue' && !dual ? block.paragraph : cue;
     y = bottom + setting.spaceAfter;
     index = dual ? dual.next : flow.printedFrom(index + 1);

@@ -16,12 +16,12 @@ export const SLACK = 0.01;
 export const POINTS_PER_PIXEL = 0.75;
 
 /** In ems, from each font's `hhea` table. */
-export const FONT_HEIGHTS: Readonly<Record<FontKey, { ascent: number; descent: number; line: number }>> = {
+export const FONT_HEIGHTS: Readonly<Record<FontKey, { descent: number; line: number }>> = {
   // Its line is Courier New's, which stands in for it in a word processor.
-  'courier-prime': { ascent: 1600 / 2048, descent: 700 / 2048, line: 2320 / 2048 },
-  tinos: { ascent: 1825 / 2048, descent: 443 / 2048, line: 2355 / 2048 },
-  arimo: { ascent: 1854 / 2048, descent: 434 / 2048, line: 2355 / 2048 },
-  cousine: { ascent: 1705 / 2048, descent: 615 / 2048, line: 2320 / 2048 },
+  'courier-prime': { descent: 700 / 2048, line: 2320 / 2048 },
+  tinos: { descent: 443 / 2048, line: 2355 / 2048 },
+  arimo: { descent: 434 / 2048, line: 2355 / 2048 },
+  cousine: { descent: 615 / 2048, line: 2320 / 2048 },
 };
 
 /** Leaves room on a chapter's first page for its heading and an image. */

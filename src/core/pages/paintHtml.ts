@@ -2,7 +2,7 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 import escape from 'lodash/escape';
 
 import { fontOf, type FontFace, type LoadFont } from './faces';
-import { FONT_HEIGHTS, POINTS_PER_PIXEL } from './geometry';
+import { POINTS_PER_PIXEL } from './geometry';
 import { isPauseDue } from './pace';
 import { facesOn, type Page, type PageItem, type PaintOptions, type TextItem } from './page';
 
@@ -21,17 +21,15 @@ const SYSTEM_FONTS = {
 const PAGE_RULES =
   '.sheet{position:relative;overflow:hidden;color:#000;direction:ltr;font-kerning:none;font-variant-ligatures:none;' +
   'text-rendering:geometricPrecision;-webkit-print-color-adjust:exact;print-color-adjust:exact}' +
-  '.sheet>*{position:absolute;white-space:pre}';
+  '.sheet>*{position:absolute;white-space:pre;line-height:0}' +
+  // This strut puts the baseline one em down. Each engine rounds a font's own ascent in its own way.
+  '.sheet>[class]::before{content:"";display:inline-block;height:1em}';
 
 const px = (points: number): string => `${Math.round((points / POINTS_PER_PIXEL) * 1000) / 1000}px`;
 const classOf = (face: FontFace): string => `face-${face.replace('/', '-')}`;
 
 function textHtml({ x, y, width, text, face, sizePt, tracking, color, drawing }: TextItem): string {
-  const { ascent, descent } = FONT_HEIGHTS[fontOf(face)];
-  // Browsers round a font's ascent and descent to whole pixels.
-  const whole = (ems: number): number => Math.round((ems * sizePt) / POINTS_PER_PIXEL) * POINTS_PER_PIXEL;
-  let style = `left:${px(x)};top:${px(y - whole(ascent))};font-size:${px(sizePt)}`;
-  style += `;line-height:${px(whole(ascent) + whole(descent))}`;
+  let style = `left:${px(x)};top:${px(y - sizePt)};font-size:${px(sizePt)}`;
   if (tracking !== 0) style += `;letter-spacing:${px(tracking)}`;
   if (color) style += `;color:${escape(color)}`;
   if (drawing === 'reversed') style += ';direction:rtl;unicode-bidi:bidi-override';

@@ -12,29 +12,23 @@ interface EmbeddedFont {
 export interface PdfFont {
   /** Makes the font a resource of the current page, and returns its name there. */
   useOnPage(): string;
-  /** The text as the inside of a PDF string, in ASCII. */
-  encode(text: string): string;
-}
-
-/** A byte as a PDF string holds it. Line ends, brackets and the backslash need escapes too. */
-function escaped(byte: number): string {
-  const character = String.fromCharCode(byte);
-  return byte > 0x7f || '\r\n()\\'.includes(character) ? `\\${byte.toString(8).padStart(3, '0')}` : character;
+  /** The number of a character's glyph in the embedded subset. */
+  glyphOf(code: number): number;
 }
 
 /** Embeds a font, and looks each character's glyph up once. pdfkit's own `text()` shapes every word, four times slower. */
 export function embedFont(pdf: PDFKit.PDFDocument, bytes: Uint8Array): PdfFont {
   pdf.font(bytes as PDFKit.Mixins.PDFFontSource);
   const embedded = (pdf as unknown as { _font: EmbeddedFont })._font;
-  const codes: (string | undefined)[] = [];
+  const glyphs = new Uint16Array(0x10000);
 
-  function include(code: number): string {
+  function include(code: number): number {
     const glyph = embedded.font.glyphForCodePoint(code);
     const id = embedded.subset.includeGlyph(glyph.id);
     embedded.widths[id] = glyph.advanceWidth * embedded.scale;
     // Two characters may share a glyph, as the space and the no-break space do. A search wants the plainer one.
     embedded.unicode[id] = [Math.min(code, embedded.unicode[id]?.[0] ?? code)];
-    return (codes[code] = escaped(id >> 8) + escaped(id & 0xff));
+    return (glyphs[code] = id);
   }
 
   return {
@@ -42,13 +36,6 @@ export function embedFont(pdf: PDFKit.PDFDocument, bytes: Uint8Array): PdfFont {
       pdf.page.fonts[embedded.id] ??= embedded.ref();
       return embedded.id;
     },
-    encode(text) {
-      let encoded = '';
-      for (let index = 0; index < text.length; index++) {
-        const code = text.charCodeAt(index);
-        encoded += codes[code] ?? include(code);
-      }
-      return encoded;
-    },
+    glyphOf: (code) => glyphs[code] || include(code),
   };
 }

@@ -27,10 +27,10 @@ function numbered(heading: PageItem[], number: string, { block, lines }: Piece, 
 
 /** Adds a piece's lines, or its image, to a page's items. */
 export function addPiece(items: PageItem[], piece: Piece, frame: Frame, sceneNumber?: string): void {
-  const { shaped, setting, image } = piece.block;
+  const { paragraph, shaped, setting, image } = piece.block;
   let top = frame.top + piece.top;
   if (image) {
-    const x = setting.left + (setting.width - image.width) * ALIGNED_SHARE[setting.alignment];
+    const x = setting.left + (setting.width - image.width) * ALIGNED_SHARE[paragraph.alignment ?? 'center'];
     items.push({ kind: 'image', x, y: top, ...image });
     return;
   }

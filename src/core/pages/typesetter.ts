@@ -102,7 +102,7 @@ export function createTypesetter(options: TypesetterOptions): Typesetter {
     if (!asset) return { paragraph, setting, shaped, lines: wrap(shaped, setting, 0, frame.height) };
     const image = { imageId: asset.id, ...imageSize(asset, { width: setting.width, height: frame.height }) };
     const leading = Math.min(proseLinePt(style) * Math.max(0, style.lineSpacing - 1), frame.height / 10);
-    const line = { start: 0, end: 0, next: 1, baseline: image.height, height: image.height + leading };
+    const line = { start: 0, end: 0, next: 1, baseline: image.height, height: image.height + leading, hang: leading };
     return { paragraph, setting, shaped, lines: [line], image };
   }
 

@@ -43,6 +43,9 @@ export function breakBefore(unit: number): Break {
 export function linesAbove({ lines, top, columns }: Unit, limit: number): number {
   if (columns) return 0;
   let count = 0;
-  for (let bottom = top; count < lines.length && (bottom += lines[count].height) <= limit;) count++;
+  for (let bottom = top; count < lines.length; count++) {
+    bottom += lines[count].height;
+    if (bottom - lines[count].hang > limit) break;
+  }
   return count;
 }

@@ -8,6 +8,8 @@ export interface Line {
   readonly end: number;
   readonly next: number;
   readonly height: number;
+  /** The blank foot of a widely spaced line of prose, which a word processor lets hang into the bottom margin. */
+  readonly hang: number;
   /** From the line's top. */
   readonly baseline: number;
 }
@@ -49,7 +51,13 @@ function breakBefore(shaped: Shaped, start: number, limit: number): number {
   return /[\udc00-\udfff]/.test(text.charAt(cut)) ? cut + 1 : cut;
 }
 
-function lineOf({ text, spans }: Shaped, start: number, stop: number, next: number, lineSpacing: number): Line {
+function lineOf(
+  { text, spans, isScript }: Shaped,
+  start: number,
+  stop: number,
+  next: number,
+  lineSpacing: number,
+): Line {
   let end = stop;
   while (end > start && text[end - 1] === ' ') end--;
   let baseline = 0;
@@ -60,7 +68,8 @@ function lineOf({ text, spans }: Shaped, start: number, stop: number, next: numb
     baseline = Math.max(baseline, look.baseline);
     depth = Math.max(depth, look.height - look.baseline);
   } while (++index < spans.length && spans[index].start < end);
-  return { start, end, next, baseline, height: (baseline + depth) * lineSpacing };
+  const height = (baseline + depth) * lineSpacing;
+  return { start, end, next, baseline, height, hang: isScript ? 0 : Math.max(0, height - baseline - depth) };
 }
 
 /** Wraps greedily from an offset. It stops a few lines past `limit` points, so a paragraph of many pages stays cheap. */

@@ -1,0 +1,78 @@
+import { manuscript, screenplay } from '@test/support/projects';
+
+import { createParagraph, plainText } from './paragraph';
+import { fillSlot, printedRuns } from './printed';
+import { resetToStandard } from './resetToStandard';
+import { sceneNumbers } from './sceneNumbers';
+import { roundedWordCount, titleBlock } from './titleBlock';
+
+test.each([
+  ['beat', '(beat)'],
+  ['(beat)', '(beat)'],
+  [' (beat ', '(beat)'],
+  ['beat (to Maya)', '(beat (to Maya))'],
+])('the parenthetical %j prints as %s', (typed, expected) => {
+  expect(plainText({ runs: printedRuns(createParagraph('parenthetical', typed), false) })).toBe(expected);
+});
+
+test('an empty token takes its separator with it', () => {
+  expect(fillSlot('{lastname} / {title} / {page}', manuscript([])).join('7')).toBe('Slack Water / 7');
+  expect(fillSlot('{page} · {author}', manuscript([])).join('7')).toBe('7');
+});
+
+test.each([
+  [0, 0],
+  [12, 100],
+  [17_449, 17_400],
+  [17_740, 17_500],
+  [39_760, 40_000],
+  [80_499, 80_000],
+])('%i words are rounded to %i', (words, rounded) => {
+  expect(roundedWordCount(words)).toBe(rounded);
+});
+
+test("a title block is in the project's language, and has no credit without an author", () => {
+  expect(titleBlock(manuscript([], { language: 'fr', author: 'Inés' }), 80_000)).toMatchObject({
+    byline: 'par Inés',
+    wordCount: 'environ 80\u00a0000 mots',
+  });
+  expect(titleBlock(screenplay([]), 80_000)).toMatchObject({ credit: '', byline: '', wordCount: '' });
+});
+
+test.each([
+  [
+    ['', '', ''],
+    ['1', '2', '3'],
+  ],
+  [
+    ['', '1', '', '', '2', ''],
+    ['0A', '1', '1A', '1B', '2', '3'],
+  ],
+  [
+    ['7', '7A', '', '8'],
+    ['7', '7A', '7B', '8'],
+  ],
+  [
+    ['I-1', ''],
+    ['I-1', '1'],
+  ],
+])('scenes numbered %j print as %j', (own, expected) => {
+  expect(sceneNumbers(own.map((sceneNumber) => createParagraph('scene-heading', 'X', { sceneNumber })))).toEqual(
+    expected,
+  );
+});
+
+test('reset to standard applies the template, and keeps what the writer meant', () => {
+  const centred = createParagraph('action', 'THE END', { alignment: 'center', pageBreakBefore: true });
+  const song = createParagraph('song', [{ text: 'La', italic: true, sizePt: 20 }], { leftIndentIn: 2 });
+  const standard = screenplay([song, centred]);
+  const { styleSheet } = standard;
+  const custom = { ...styleSheet.styles[0], key: 'song', paginateAs: 'dialogue', builtIn: false };
+  const page = { ...styleSheet.page, paper: 'a4' as const };
+  const reset = resetToStandard({
+    ...standard,
+    styleSheet: { ...styleSheet, styles: [custom], page: { ...page, leftIn: 1 } },
+  });
+  expect(reset.styleSheet).toEqual({ ...styleSheet, page });
+  expect(reset.documents[0].paragraphs).toEqual([createParagraph('dialogue', [{ text: 'La', italic: true }]), centred]);
+});

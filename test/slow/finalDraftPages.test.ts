@@ -1,0 +1,92 @@
+import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+
+import { CORPUS, hasCorpus } from '@test/support/corpus';
+import { testEnvironment } from '@test/support/environment';
+import { layOut, loadFont, noPause, textOn } from '@test/support/pages';
+
+import { readFile } from '@/core/formats/readFile';
+import { plainText } from '@/core/model/paragraph';
+import { printedParagraphs } from '@/core/model/printedFlow';
+import type { Project } from '@/core/model/project';
+import { scenesOf } from '@/core/model/scenes';
+import { paginate } from '@/core/pages/paginate';
+import { writePdf } from '@/core/pages/writePdf';
+
+const SCRIPTS = join(CORPUS, 'final-draft-pages');
+
+async function open(path: string): Promise<Project> {
+  const context = { env: testEnvironment(), language: 'en', pause: noPause } as const;
+  const { project } = await readFile(readFileSync(path), basename(path), context);
+  return { ...project, exportOptions: { ...project.exportOptions, titlePage: false } };
+}
+
+const pdfOf = (project: Project) =>
+  writePdf({ project, images: new Map(), bookWordCount: 0 }, { pause: noPause, loadFont });
+const pdfPages = (input: Uint8Array) =>
+  execFileSync('pdftotext', ['-layout', '-', '-'], { input, encoding: 'utf8', maxBuffer: 1 << 28 })
+    .split('\f')
+    .slice(0, -1);
+const linesOf = (page: string) =>
+  page
+    .split('\n')
+    .map((line) => line.replace(/\s+/g, ' ').replaceAll('’', "'").trim())
+    .filter(Boolean);
+
+(hasCorpus ? describe : describe.skip)('real scripts', () => {
+  test('at least 99% of scenes fall on the page that Final Draft recorded', async () => {
+    const agreements: boolean[] = [];
+    for (const name of readdirSync(SCRIPTS).filter((file) => file.endsWith('.fdx'))) {
+      const records = readFileSync(join(SCRIPTS, name), 'utf8').matchAll(/<SceneProperties\b[^>]*\bPage="(\d+)/g);
+      const recorded = [...records].map(([, page]) => Number(page));
+      const project = await open(join(SCRIPTS, name));
+      const [{ id, paragraphs }] = project.documents;
+      const { positionOf } = paginate(project);
+      const pages = scenesOf(paragraphs).map(({ start }) => positionOf(id, start).page);
+      expect(pages).toHaveLength(recorded.length);
+      agreements.push(...pages.map((page, index) => page === recorded[index]));
+    }
+    expect(agreements).toHaveLength(592);
+    expect(agreements.filter(Boolean).length / agreements.length).toBeGreaterThanOrEqual(0.99);
+  });
+
+  test.each([
+    ['big-fish', 127],
+    ['little-women', 15],
+  ])("%s has Final Draft's very lines on all %i pages", async (name, count) => {
+    const ours = pdfPages(await pdfOf(await open(join(SCRIPTS, `printed/${name}.fdx`))));
+    const theirs = pdfPages(readFileSync(join(SCRIPTS, `printed/${name}.fd11.pdf`))).slice(1);
+    expect(ours).toHaveLength(count);
+    expect(ours.map(linesOf)).toEqual(theirs.map(linesOf));
+  });
+
+  test("gumshoe has Final Draft's very lines on all 37 pages", async () => {
+    const { pages } = JSON.parse(readFileSync(join(SCRIPTS, 'printed/gumshoe.pages.json'), 'utf8'));
+    // The record scrambles page numbers and (CONT'D), and has marks that strayed from other pages.
+    const isText = (line: string) => !/^\d+\.$|^\(MORE\)$|\((CONT'D|OWEP'Z)\)$/.test(line);
+    const theirs = pages.slice(1).map(({ text }: { text: string }) => linesOf(text).filter(isText));
+    const ours = await layOut(await open(join(SCRIPTS, 'printed/gumshoe.fdx')));
+    expect(ours.map((page) => linesOf(textOn(page).join('\n')).filter(isText))).toEqual(theirs);
+  });
+
+  test.each(['fountain/big-fish.fountain', 'text/en-moby-dick.txt'])('%s prints every word, in order', async (path) => {
+    const project = await open(join(CORPUS, path));
+    const { continuations } = project.styleSheet;
+    const plain = {
+      ...project,
+      documents: project.documents.map((each) => ({ ...each, header: each.footer })),
+      styleSheet: {
+        ...project.styleSheet,
+        continuations: { ...continuations, atPageBreaks: false, afterAction: false },
+      },
+    };
+    const letters = (text: string) => text.toUpperCase().replace(/[^A-Z\dÀ-Þ]/g, '');
+    const story = plain.documents.filter(({ kind }) => kind !== 'note');
+    const typed = story
+      .flatMap((each) => printedParagraphs(plain, each))
+      .map(({ runs }) => plainText({ runs: runs.filter((run) => !run.omitted) }));
+    const printed = pdfPages(await pdfOf({ ...plain, documents: story }));
+    expect(letters(printed.join('')) === letters(typed.join(''))).toBe(true);
+  });
+});
