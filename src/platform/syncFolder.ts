@@ -54,58 +54,53 @@ export function openFolder(
   onPicked: (folder: FolderConnection) => Promise<void>,
 ): PickedFolder {
   const root = new Directory(address);
-  // Android can find a name only by listing its folder, which is slow. Each listing of the top starts afresh.
-  const known = new Map<string, Entry>();
+  // Android can find a name only by listing its folder, which is slow. Each sync starts at the top, and afresh.
+  const listings = new Map<string, Map<string, Entry>>();
 
-  function listAt(path: string): Map<string, Entry> {
-    const folder = find(path);
-    const entries = folder instanceof Directory ? entriesIn(folder) : new Map<string, Entry>();
-    for (const [name, entry] of entries) known.set(path ? `${path}/${name}` : name, entry);
+  function listing(path: string): Map<string, Entry> {
+    let entries = listings.get(path);
+    if (!entries) {
+      const folder = path === '' ? root : find(path);
+      entries = folder instanceof Directory ? entriesIn(folder) : new Map<string, Entry>();
+      listings.set(path, entries);
+    }
     return entries;
   }
 
   function find(path: string): Entry | undefined {
-    if (path === '') return root;
     const [parent, name] = splitPath(path);
-    return known.get(path)?.exists ? known.get(path) : listAt(parent).get(name);
+    const entry = listing(parent).get(name);
+    return entry?.exists ? entry : undefined;
   }
 
-  function makeFolder(path: string): Directory {
-    const found = find(path);
-    if (found instanceof Directory) return found;
-    const [parent, name] = splitPath(path);
-    const folder = makeFolder(parent).createDirectory(name);
-    known.set(path, folder);
-    learntNames.set(idOf(folder), name);
-    return folder;
-  }
-
-  async function remove(path: string): Promise<void> {
-    find(path)?.delete();
-    known.delete(path);
+  function create<Made extends Entry>(path: string, make: (parent: Directory, name: string) => Made): Made {
+    const [parentPath, name] = splitPath(path);
+    const found = parentPath === '' ? root : find(parentPath);
+    const parent = found instanceof Directory ? found : create(parentPath, (above, own) => above.createDirectory(own));
+    const made = make(parent, name);
+    listing(parentPath).set(name, made);
+    if (isContentUri(made)) learntNames.set(idOf(made), name);
+    return made;
   }
 
   return {
-    remove,
     hasAccess: async () => root.exists,
     async renewAccess() {
       if (!root.exists) await onPicked(await pickFolder(address));
     },
     async list(path) {
-      if (path === '') known.clear();
-      return [...listAt(path)].map(([name, entry]) => ({ name, facts: factsOf(entry) }));
+      if (path === '') listings.clear();
+      listings.delete(path);
+      return [...listing(path)].map(([name, entry]) => ({ name, facts: factsOf(entry) }));
     },
     facts: async (path) => factsOf(find(path)),
     read: (path) => (find(path) as File).bytes(),
     async write(path, bytes) {
-      const [parent, name] = splitPath(path);
       // Writing over an Android document can leave its old tail, so the file is made anew.
-      await remove(path);
+      find(path)?.delete();
       // Under any other type Android may add an extension to the name.
-      const file = makeFolder(parent).createFile(name, 'application/octet-stream');
-      known.set(path, file);
-      learntNames.set(idOf(file), name);
-      file.write(bytes);
+      create(path, (parent, name) => parent.createFile(name, 'application/octet-stream')).write(bytes);
     },
+    remove: async (path) => find(path)?.delete(),
   };
 }

@@ -10,11 +10,11 @@ import { living } from '@/core/model/lists';
 import type { RemoteTarget } from '@/core/sync/records';
 import { useLibraryState } from '@/hooks/useLibraryState';
 import { useSyncState } from '@/hooks/useSyncState';
-import { KeyboardAwareScrollView } from '@/platform/keyboard';
 import type { SyncService } from '@/providers/sync/service';
 
 import { ConflictCard } from './ConflictCard';
 import { FolderSection } from './FolderSection';
+import { FormScroller } from './FormScroller';
 import { ProjectTargetRow } from './ProjectTargetRow';
 import { ServerSection } from './ServerSection';
 import { SyncOffer } from './SyncOffer';
@@ -49,8 +49,7 @@ export function SyncSettings({ service }: { service: SyncService }): ReactElemen
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <ProjectTargetRow project={item} />}
         ListHeaderComponent={header}
-        renderScrollComponent={KeyboardAwareScrollView}
-        keyboardShouldPersistTaps="handled"
+        renderScrollComponent={FormScroller}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: 24, paddingBottom: bottom + 32 }}
       />

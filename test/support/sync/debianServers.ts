@@ -11,7 +11,7 @@ import { ACCOUNT, CORS_HEADERS, listen, type Running } from './loopback';
 const cors = Object.entries(CORS_HEADERS);
 
 const lighttpdConfig = (home: string, port: number) => `
-server.modules = ("mod_setenv", "mod_auth", "mod_authn_file", "mod_webdav")
+server.modules = ("mod_rewrite", "mod_setenv", "mod_auth", "mod_authn_file", "mod_webdav")
 server.bind = "127.0.0.1"
 server.port = ${port}
 server.document-root = "${home}/site"
@@ -23,6 +23,9 @@ auth.backend = "htpasswd"
 auth.backend.htpasswd.userfile = "${home}/passwords"
 $HTTP["request-method"] != "OPTIONS" {
   auth.require = ("/" => ("method" => "basic", "realm" => "dav", "require" => "valid-user"))
+} else {
+  # It never finishes its answer to a preflight for a path that does not exist.
+  url.rewrite-once = ("" => "/")
 }
 `;
 

@@ -28,6 +28,9 @@ export function webDavFiles({ address, http, credentials, newId }: WebDavOptions
   const root = base.endsWith(`/${ROOT_NAME}`) ? base : `${base}/${ROOT_NAME}`;
   const urlOf = (path: string): string => [root, ...path.split('/').filter(Boolean).map(encodeURIComponent)].join('/');
 
+  // A server may hang up on a large put that has no folder to go in, so unknown folders are made first.
+  const seenFolders = new Set<string>();
+
   async function send(url: string, request: HttpRequest, mayRenew = true): Promise<HttpReply> {
     const authorization = await credentials.authorization();
     const reply = await http.send(url, { ...request, headers: { ...request.headers, Authorization: authorization } });
@@ -51,6 +54,7 @@ export function webDavFiles({ address, http, credentials, newId }: WebDavOptions
       reply = await make();
     }
     if (!succeeded(reply) && reply.status !== 405) throw failureFor(reply.status);
+    seenFolders.add(path);
   }
 
   async function get(path: string): Promise<CloudFile | null> {
@@ -65,9 +69,11 @@ export function webDavFiles({ address, http, credentials, newId }: WebDavOptions
     const condition = baseRev === NO_FILE ? ['If-None-Match', '*'] : ['If-Match', baseRev];
     const headers = { 'Content-Type': 'application/octet-stream', [condition[0]]: condition[1] };
     const write = (): Promise<HttpReply> => send(urlOf(path), { method: 'PUT', headers, body: bytes });
+    const [folder] = splitPath(path);
+    if (baseRev === NO_FILE && !seenFolders.has(folder)) await makeFolder(folder);
     let reply = await write();
     if (NO_FOLDER.includes(reply.status)) {
-      await makeFolder(splitPath(path)[0]);
+      await makeFolder(folder);
       reply = await write();
     }
     if (reply.status === 412 && (await get(path))?.rev === baseRev) {
@@ -87,9 +93,13 @@ export function webDavFiles({ address, http, credentials, newId }: WebDavOptions
     put,
     async list(path) {
       const { status, bytes } = await propfind(urlOf(path), '1');
-      if (status === 404) return [];
-      if (status === 207) return readMultistatus(bytes);
-      throw status === 200 || status === 405 ? new SyncFailure('not-webdav') : failureFor(status);
+      if (status === 404) {
+        seenFolders.clear();
+        return [];
+      }
+      if (status !== 207) throw status === 200 || status === 405 ? new SyncFailure('not-webdav') : failureFor(status);
+      seenFolders.add(path);
+      return readMultistatus(bytes);
     },
     async delete(path) {
       const reply = await send(urlOf(path), { method: 'DELETE' });

@@ -73,8 +73,8 @@ export const syncStrings: Translation<typeof english> = {
       styleSheet: 'Feuille de styles',
       titlePage: 'Page de titre',
       documents: 'Ordre des documents',
-      cards: 'Ordre des fiches',
-      sheets: 'Ordre des fiches d’histoire',
+      cards: 'Ordre des cartes',
+      sheets: 'Ordre des fiches',
       other: 'Détails du projet',
     },
     changedIn: {

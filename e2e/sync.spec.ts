@@ -1,0 +1,102 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { manuscript } from '@test/support/projects';
+import { startDavServer } from '@test/support/sync/davServer';
+import { ACCOUNT } from '@test/support/sync/loopback';
+
+import { projectCard } from './support/projects';
+import { seedProject } from './support/seedProject';
+import { button, connect, editOfflineThenConflict, expectBadge, field, test, toLibrary } from './support/syncing';
+import { expect } from './support/test';
+
+let server: Awaited<ReturnType<typeof startDavServer>>;
+test.beforeEach(async () => void (server = await startDavServer()));
+test.afterEach(() => server.stop());
+
+test('acceptance 7 and 8: an offline edit syncs, and a conflict keeps both copies @tablet', async ({
+  page,
+  otherPage,
+}) => {
+  await page.clock.install();
+  await editOfflineThenConflict(page, otherPage, server.url, () => page.clock.fastForward(10_000));
+});
+
+test('connecting names each fault, and a refused sign-in asks for another', async ({ page }) => {
+  const alert = (text: string) => expect(page.getByRole('alert').filter({ hasText: text })).toBeVisible();
+  await seedProject(page, manuscript([['Oak.']]));
+  await page.goto('/sync');
+  await button(page, 'Connect').click();
+  await expect(page.getByText('Fill this in.')).toHaveCount(3);
+  await connect(page, server.url, 'wrong');
+  await alert('The server refused this sign-in');
+  server.manners.cors = false;
+  await connect(page, server.url);
+  await alert('(CORS)');
+  Object.assign(server.manners, { cors: true, checksConditions: false });
+  await button(page, 'Connect').click();
+  await alert('overwrite');
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+
+  server.manners.checksConditions = true;
+  await button(page, 'Connect').click();
+  await button(page, 'Not now').click();
+  await expect(page.getByText(/^Last sync: /)).toBeVisible();
+  expect(server.files.size).toBe(0);
+  await page.getByRole('radio', { name: 'Server' }).click();
+  await expect(page.getByText('Synced', { exact: true })).toBeVisible();
+  const kept = await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
+  expect(kept + [...server.files.values()].map(({ bytes }) => bytes).join()).not.toContain(ACCOUNT.password);
+
+  const { accepts } = server.manners;
+  server.manners.accepts = () => false;
+  await toLibrary(page);
+  await button(page, 'Sync now').click();
+  await projectCard(page, 'Slack Water').getByRole('button', { name: 'Error · Sign in again' }).click();
+  await expect(page.getByText('Disconnected')).toBeVisible();
+  await expect(field(page, 'Server address')).toHaveValue(server.url);
+  server.manners.accepts = accepts;
+  await connect(page, server.url, ACCOUNT.password, 'Sign in again');
+  await expect(page.getByText('Synced', { exact: true }).filter({ visible: true })).toBeVisible();
+  await button(page, 'Disconnect').click();
+  await toLibrary(page);
+  await expectBadge(page, 'Slack Water', 'Local');
+  expect(server.files.size).toBe(2);
+});
+
+test('a picked folder syncs both ways, and one tap renews access to it', async ({ page }) => {
+  // No test can work the system's picker, so it hands over a real folder of the browser's own.
+  await page.addInitScript(() => {
+    let permission = 'prompt';
+    Object.assign(FileSystemHandle.prototype, {
+      queryPermission: async () => permission,
+      requestPermission: async () => (permission = 'granted'),
+    });
+    Object.assign(window, {
+      async showDirectoryPicker() {
+        permission = 'granted';
+        return (await navigator.storage.getDirectory()).getDirectoryHandle('Cloud', { create: true });
+      },
+    });
+  });
+  const project = manuscript([['Oak.']]);
+  await seedProject(page, project);
+  await page.goto('/sync');
+  await page.getByRole('switch', { name: 'Sync through a folder' }).click();
+  await button(page, 'Sync it').click();
+  await expect(page.getByText('Synced', { exact: true })).toBeVisible();
+
+  await page.evaluate(async (id) => {
+    const cloud = await (await navigator.storage.getDirectory()).getDirectoryHandle('Cloud');
+    const folder = await cloud.getDirectoryHandle(id);
+    const own = (await Array.fromAsync(folder.keys())).find((name) => name.startsWith('manifest'));
+    const manifest = JSON.parse(await (await (await folder.getFileHandle(own)).getFile()).text());
+    manifest.version.tablet = 1;
+    manifest.project.title = 'High Water';
+    const stream = await (await folder.getFileHandle('manifest.tablet.json', { create: true })).createWritable();
+    await stream.write(JSON.stringify(manifest));
+    await stream.close();
+  }, project.id);
+  await page.goto('/');
+  await button(page, 'Error · Renew access').click();
+  await expectBadge(page, 'High Water', 'Synced');
+});
