@@ -1,16 +1,25 @@
 import type { View } from 'react-native';
 
+const MOVES_PER_FRAME = 2;
+
 const offset = (cell: HTMLElement, side: 'top' | 'left'): number => parseFloat(cell.style[side]);
 
-export function restoreReadingOrder(list: View, cellTestId: string): void {
-  const cells = [...(list as unknown as HTMLElement).querySelectorAll<HTMLElement>(`[data-testid="${cellTestId}"]`)];
+/** Puts one cell in its place, and says whether there was one to put. */
+function moveOne(list: HTMLElement, cellTestId: string): boolean {
+  const cells = [...list.querySelectorAll<HTMLElement>(`[data-testid="${cellTestId}"]`)];
   const sorted = [...cells].sort(
     (a, b) => offset(a, 'top') - offset(b, 'top') || offset(a, 'left') - offset(b, 'left'),
   );
-  if (sorted.every((cell, index) => cell === cells[index])) return;
-  // Moving an element blurs it, so the others move around the one that has the focus.
-  const focused = sorted.findIndex((cell) => cell.contains(document.activeElement));
-  const still = Math.max(focused, 0);
-  sorted[still].before(...sorted.slice(0, still));
-  sorted[still].after(...sorted.slice(still + 1));
+  const at = cells.findIndex((cell, index) => cell !== sorted[index]);
+  if (at < 0) return false;
+  // Moving an element takes away its focus and its press, so the others move around such a one.
+  if (sorted[at].matches(':focus-within, :active')) sorted[at].after(cells[at]);
+  else cells[at].before(sorted[at]);
+  return true;
+}
+
+/** A moved cell is laid out and painted afresh, so the moves are spread over frames. */
+export function restoreReadingOrder(list: View, cellTestId: string): void {
+  for (let move = 0; move < MOVES_PER_FRAME; move++) if (!moveOne(list as unknown as HTMLElement, cellTestId)) return;
+  requestAnimationFrame(() => restoreReadingOrder(list, cellTestId));
 }

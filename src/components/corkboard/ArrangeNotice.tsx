@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -19,7 +19,8 @@ export function ArrangeNotice({ arranging }: { arranging: Arranging }): ReactEle
   const { t } = useTranslation('cards');
   const unit = useStoryUnit();
   const isWide = useIsWide();
-  if (!useProject(isOutOfOrder)) return null;
+  const project = useDeferredValue(useProject((whole) => whole));
+  if (!isOutOfOrder(project)) return null;
   const choices = [
     { label: t(`arrange.${unit}.text`), onPress: arranging.arrangeText },
     { label: t('arrange.cards'), onPress: arranging.arrangeCards },
@@ -29,7 +30,7 @@ export function ArrangeNotice({ arranging }: { arranging: Arranging }): ReactEle
       role="status"
       className={`border-t border-edge bg-raised px-[18px] py-2 ${isWide ? 'flex-row items-center gap-6' : 'gap-1.5'}`}
     >
-      <AppText color="soft" className={isWide ? 'flex-1' : 'text-center'} style={{ fontSize: 13 }}>
+      <AppText color="soft" className={isWide ? 'flex-1' : 'text-center'} style={{ fontSize: 13, lineHeight: 18 }}>
         {t(`arrange.${unit}.differs`)}
       </AppText>
       <View className="flex-row gap-2">
@@ -44,7 +45,7 @@ export function ArrangeNotice({ arranging }: { arranging: Arranging }): ReactEle
               color={index === 0 ? 'accent' : 'body'}
               lower
               className="text-center"
-              style={{ lineHeight: 18 }}
+              style={{ fontSize: 14, lineHeight: 18 }}
             >
               {label}
             </AppText>

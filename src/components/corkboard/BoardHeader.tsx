@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,7 +18,13 @@ interface Props {
   onFilter: (color: CardColor | undefined) => void;
 }
 
-export function BoardHeader({ cards, shownCount, facts, filter, onFilter }: Props): ReactElement {
+export const BoardHeader = memo(function BoardHeader({
+  cards,
+  shownCount,
+  facts,
+  filter,
+  onFilter,
+}: Props): ReactElement {
   const { t } = useTranslation(['cards', 'common']);
   const projectTitle = useProject((project) => project.title);
   const { linked, stretches, pageCount } = facts;
@@ -46,4 +52,4 @@ export function BoardHeader({ cards, shownCount, facts, filter, onFilter }: Prop
       {cards.length > 0 && <ColorFilter cards={cards} value={filter} onChange={onFilter} />}
     </View>
   );
-}
+});

@@ -18,7 +18,7 @@ interface Props extends CardLabels {
   onPress: (card: IndexCard, isLinked: boolean) => void;
   /** On the board, where all cards are alike. Beside the text a card is as tall as its words. */
   height?: number;
-  /** Its scene or chapter holds the caret. */
+  /** Its scene or chapter holds the caret, so it shows its whole summary. */
   isCurrent?: boolean;
 }
 
@@ -33,6 +33,7 @@ export const CardFace = memo(function CardFace(props: Props): ReactElement {
   const tint = cardColors[card.color];
   const hasSummary = card.summary !== '';
   const isLong = card.title.length > LONG_TITLE;
+  const summaryLines = isLong && height ? 2 : 3;
   const footer = [isCurrent && t('current'), isLinked ? measures : t('notWritten')].filter(Boolean).join(' · ');
   return (
     <View style={styles.cell}>
@@ -63,7 +64,12 @@ export const CardFace = memo(function CardFace(props: Props): ReactElement {
             {card.title}
           </AppText>
           <View style={[styles.rule, { backgroundColor: `${tint}66` }]} />
-          <AppText kind="detail" color="soft" numberOfLines={isLong && height ? 2 : 3} style={styles.summary}>
+          <AppText
+            kind="detail"
+            color="soft"
+            numberOfLines={isCurrent ? undefined : summaryLines}
+            style={styles.summary}
+          >
             {card.summary}
           </AppText>
           <AppText kind="detail" color={isLinked ? 'accent' : 'muted'} numberOfLines={1} style={styles.footer}>

@@ -34,7 +34,7 @@ export function ColorSwatches({ value, onChange }: Props): ReactElement {
         role="radiogroup"
         aria-label={t('editor.color')}
         className="flex-row flex-wrap justify-between"
-        style={{ marginHorizontal: width < 390 ? -20 : -6 }}
+        style={{ marginHorizontal: width < 390 ? -22 : -6 }}
       >
         {CARD_COLORS.map((color) => (
           <Touchable

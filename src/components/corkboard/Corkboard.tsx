@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useIsFocused, useRouter } from 'expo-router';
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -38,7 +38,9 @@ export function Corkboard(): ReactElement {
   const isFocused = useIsFocused();
   const cards = useCards();
   const facts = useStoryFacts(isFocused, 0);
-  const labelsOf = useCardLabels(cards, facts);
+  // After a drop the cards take their places first, and their numbers and the header follow a moment later.
+  const settledCards = useDeferredValue(cards);
+  const labelsOf = useCardLabels(settledCards, facts);
   const { filter, shown, setFilter } = useColorFilter(cards);
   const { columns, cardHeight } = useBoardGrid();
   const arranging = useArranging();
@@ -64,7 +66,7 @@ export function Corkboard(): ReactElement {
 
   const addFromText = facts.lacksCards ? actions.addFromText : undefined;
   const header = (
-    <BoardHeader cards={cards} shownCount={shown.length} facts={facts} filter={filter} onFilter={setFilter} />
+    <BoardHeader cards={settledCards} shownCount={shown.length} facts={facts} filter={filter} onFilter={setFilter} />
   );
   return (
     <Screen wide>

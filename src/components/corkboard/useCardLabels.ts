@@ -29,7 +29,7 @@ export function useCardLabels(cards: readonly IndexCard[], { linked }: StoryFact
         words !== undefined && t('common:words', { count: words }),
       ];
       return {
-        number: numbers.get(id) ?? 0,
+        number: numbers.get(id) ?? cards.length + 1,
         colorName: colorName(color),
         isLinked: linked.has(id),
         measures: measures.filter(Boolean).join(' · '),

@@ -18,12 +18,12 @@ interface Props extends ComponentProps<typeof View> {
 /** A cell of the list, which makes way for the dragged item. The lifted one stays as a faint mark of where it lands. */
 export function ShiftingCell({ index, children, ...cell }: Props): ReactElement {
   const reducedMotion = useReducedMotion();
-  const { x, y, lifted, dragging } = useStore(
+  const { x, y, lifted, slides } = useStore(
     useContext(DragContext),
     useShallow((drag: Drag | null) => ({
       ...(drag ? shiftOf(drag.slots, index, drag.from, drag.to) : NO_SHIFT),
       lifted: drag?.from === index,
-      dragging: drag !== null,
+      slides: drag !== null && index >= drag.reach[0] && index <= drag.reach[1],
     })),
   );
   return (
@@ -34,7 +34,7 @@ export function ShiftingCell({ index, children, ...cell }: Props): ReactElement 
           transform: [{ translateX: x }, { translateY: y }],
           transitionProperty: 'transform',
           // At the drop the slots themselves change, so the shift must vanish at once.
-          transitionDuration: dragging && !reducedMotion ? SETTLE_MS : 0,
+          transitionDuration: slides && !reducedMotion ? SETTLE_MS : 0,
         }}
       >
         {children}

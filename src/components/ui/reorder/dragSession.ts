@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { withTiming } from 'react-native-reanimated';
 
-import { SETTLE_MS, type DragStore } from './dragState';
+import { SETTLE_MS, type Drag, type DragStore } from './dragState';
 import type { Grip } from './LiftedItem';
 import { contains, edgeSpeed, shiftOf, slotNear, type Point, type Slots } from './slots';
 
@@ -43,6 +43,7 @@ export function startDrag<Item>(setting: DragSetting<Item>, start: Point): DragS
 
   const hold = { x: inList(start).x - home.x, y: inList(start).y - home.y };
   let to = from;
+  let reach: Drag['reach'] = [from, from];
   let isOver = false;
   let frame = 0;
   let lastTime: number | undefined;
@@ -65,7 +66,8 @@ export function startDrag<Item>(setting: DragSetting<Item>, start: Point): DragS
     while (groupOf(items[target]) !== group) target += Math.sign(from - target);
     if (target === to) return;
     to = target;
-    store.setState({ from, to, slots }, true);
+    reach = [Math.min(reach[0], to), Math.max(reach[1], to)];
+    store.setState({ from, to, slots, reach }, true);
     setting.onStep();
   }
 
@@ -101,7 +103,7 @@ export function startDrag<Item>(setting: DragSetting<Item>, start: Point): DragS
 
   grip.hold.set(hold);
   grip.lift.set(withTiming(1, { duration: SETTLE_MS }));
-  store.setState({ from, to, slots }, true);
+  store.setState({ from, to, slots, reach }, true);
   frame = requestAnimationFrame(follow);
   return { drop, cancel };
 }

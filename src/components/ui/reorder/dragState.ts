@@ -7,6 +7,8 @@ export interface Drag {
   readonly from: number;
   readonly to: number;
   readonly slots: Slots;
+  /** The first and last slots that the item has been over. No cell outside them has had to move. */
+  readonly reach: readonly [first: number, last: number];
 }
 
 /** Outside React, so that a drag redraws only the cells that move. */
