@@ -16,6 +16,7 @@ import type { Send, Setting } from './protocol';
 import { settingPlugin } from './setting';
 import { annotationPlugins } from './view/annotations';
 import { caretLine } from './view/caretLine';
+import { heldSelection } from './view/heldSelection';
 
 const UNDO_DEPTH = 500;
 
@@ -37,6 +38,7 @@ export function createEditorState(
       clipboard,
       repair,
       caretLine,
+      heldSelection,
       ...annotationPlugins,
     ],
   });

@@ -1,8 +1,6 @@
-import { isHistoryTransaction } from 'prosemirror-history';
 import type { Transaction } from 'prosemirror-state';
 import { EditorView } from 'prosemirror-view';
 
-import { AppChangeStep } from './commands/appChange';
 import { selectionAt } from './document/positions';
 import { createEditorState } from './editorState';
 import type { Send, ToEditor } from './protocol';
@@ -11,6 +9,7 @@ import { createReporter } from './reporter';
 import { settingOf, withSetting } from './setting';
 import { CARET_MARGIN, keepCaretClear, revealSelection } from './view/caretInView';
 import { groupView } from './view/groupView';
+import { holdSelection } from './view/heldSelection';
 import { createImages } from './view/images';
 import { measureGroups } from './view/measureGroups';
 import { paragraphView } from './view/paragraphView';
@@ -45,12 +44,7 @@ export function openEditor(parent: HTMLElement, opening: Opening, send: Send): O
 
   function dispatchTransaction(tr: Transaction): void {
     view.updateState(view.state.apply(tr));
-    reporter.notice();
-    if (!isHistoryTransaction(tr)) return;
-    for (const step of tr.steps.filter((played) => played instanceof AppChangeStep)) {
-      reporter.flush();
-      send({ type: 'revertChange', id: step.id, undone: step.undone });
-    }
+    reporter.notice(tr);
   }
 
   function refit(): void {
@@ -67,7 +61,7 @@ export function openEditor(parent: HTMLElement, opening: Opening, send: Send): O
 
   if (opening.focus) view.focus();
   if (opening.place.paragraph > 0) revealSelection(view, scroller);
-  reporter.notice();
+  reporter.notice(view.state.tr);
 
   return {
     receive(message) {
@@ -76,16 +70,19 @@ export function openEditor(parent: HTMLElement, opening: Opening, send: Send): O
           view.dispatch(withSetting(view.state.tr, message.setting));
           return refit();
         case 'goTo':
-          view.dispatch(view.state.tr.setSelection(selectionAt(view.state.doc, message.place)));
-          if (message.focus) view.focus();
+          view.dispatch(
+            holdSelection(view.state.tr.setSelection(selectionAt(view.state.doc, message.place)), !view.hasFocus()),
+          );
           reporter.flush();
           return revealSelection(view, scroller);
         case 'image':
           return images.deliver(message.id, message.uri);
         case 'focus':
+          view.dispatch(holdSelection(view.state.tr, false));
           return view.focus();
         case 'blur':
-          return view.dom.blur();
+          view.dom.blur();
+          return view.dispatch(holdSelection(view.state.tr, true));
         default:
           return receiveText(view, reporter, send, message);
       }

@@ -46,7 +46,8 @@ export type EditorCommand =
 export interface Format {
   readonly style: string;
   readonly marks: Marks;
-  readonly attributes: Readonly<Record<ToggledAttribute, boolean>>;
+  /** `null` where one cannot be set, like dual dialogue outside a speech. */
+  readonly attributes: Readonly<Record<ToggledAttribute, boolean | null>>;
   readonly canUndo: boolean;
   readonly canRedo: boolean;
   readonly suggestions: readonly string[];
@@ -91,7 +92,7 @@ export type ToEditor =
       readonly annotations: readonly Annotation[];
     }
   | { readonly type: 'command'; readonly command: EditorCommand }
-  | { readonly type: 'goTo'; readonly place: Place; readonly focus: boolean }
+  | { readonly type: 'goTo'; readonly place: Place }
   /** Gives a change made by the app its turn in the editor's undo history. */
   | { readonly type: 'recordChange'; readonly id: number }
   | { readonly type: 'image'; readonly id: string; readonly uri: string }

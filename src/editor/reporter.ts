@@ -1,10 +1,11 @@
 import throttle from 'lodash/throttle';
-import { redoDepth, undoDepth } from 'prosemirror-history';
-import type { EditorState } from 'prosemirror-state';
+import { isHistoryTransaction, redoDepth, undoDepth } from 'prosemirror-history';
+import type { EditorState, Transaction } from 'prosemirror-state';
 
 import { applyPatch, createPatch, type Splice } from '@/core/editing/patch';
 import type { Paragraph } from '@/core/model/paragraph';
 
+import { AppChangeStep } from './commands/appChange';
 import { activeAttributes, activeMarks } from './commands/formatting';
 import { marksOf, paragraphsOf } from './document/convert';
 import { currentBlock, pointAt } from './document/positions';
@@ -18,7 +19,7 @@ const REPORT_MS = 150;
 /** Tells the app what changes in the editor, and counts the versions of the text that the app knows. */
 export interface Reporter {
   /** Call after every change of state. */
-  notice(): void;
+  notice(tr: Transaction): void;
   /** Sends all that the app has not been told, and returns the version that it then has. */
   flush(): number;
   /** Records that a patch from the app was applied. */
@@ -31,7 +32,7 @@ function formatOf(state: EditorState): Format {
   return {
     style: attrsOf(currentBlock(state.selection).node).style,
     marks,
-    attributes: activeAttributes(state.selection),
+    attributes: activeAttributes(state),
     canUndo: undoDepth(state) > 0,
     canRedo: redoDepth(state) > 0,
     suggestions: suggestions.map(({ label }) => label),
@@ -77,9 +78,14 @@ export function createReporter(
   });
 
   return {
-    notice() {
+    notice(tr) {
       reportSoon();
       reportFormatSoon();
+      if (!isHistoryTransaction(tr)) return;
+      for (const { id, undone } of tr.steps.filter((step) => step instanceof AppChangeStep)) {
+        report();
+        send({ type: 'revertChange', id, undone });
+      }
     },
     flush() {
       reportSoon.cancel();

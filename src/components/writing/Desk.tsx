@@ -46,7 +46,7 @@ export function Desk({ documentId, place }: { documentId: string; place?: Place 
   const isFinding = findOpenings > 0;
 
   useEffect(() => {
-    if (place) session.goTo(place, false);
+    if (place) session.goTo(place);
   }, [place, session]);
 
   const leaveText = (): void => session.link.send({ type: 'blur' });

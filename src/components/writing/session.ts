@@ -94,8 +94,8 @@ export class WritingSession {
     this.link.send({ type: 'command', command });
   }
 
-  goTo(place: Place, focus: boolean): void {
-    this.link.send({ type: 'goTo', place, focus });
+  goTo(place: Place): void {
+    this.link.send({ type: 'goTo', place });
   }
 
   /** Waits a frame, for a closing menu to hand the focus back to its button first. */

@@ -11,18 +11,14 @@ import type { MenuItem } from '@/components/ui/layout/MenuPanel';
 import type { Glyph } from '@/components/ui/primitives/Icon';
 import type { EditorCommand, ToggledAttribute } from '@/editor/protocol';
 
-import { useFormat } from './useFormat';
 import { useOpenDocument } from './useOpenDocument';
 import { useSession } from './useSession';
-
-const SPEECH_STYLES = ['character', 'parenthetical', 'dialogue', 'lyrics'];
 
 /** The menu's entries that lay out the paragraph at the caret. */
 export function useLayoutItems(): MenuItem[] {
   const { t } = useTranslation('writing');
   const session = useSession();
   const isScript = useOpenDocument(({ kind }) => kind === 'screenplay');
-  const isInSpeech = useFormat(({ style }) => SPEECH_STYLES.includes(style));
   const active = useStore(
     session.state,
     useShallow(({ format }) => format?.attributes),
@@ -43,7 +39,7 @@ export function useLayoutItems(): MenuItem[] {
 
   return [
     isScript
-      ? { ...toggle('dual', DualGlyph), disabled: !isInSpeech }
+      ? { ...toggle('dual', DualGlyph), disabled: active?.dual === null }
       : item(t('sceneBreak'), SceneBreakGlyph, { name: 'sceneBreak' }),
     toggle('centered', CenteredGlyph),
     toggle('pageBreak', PageBreakGlyph),

@@ -28,7 +28,7 @@ export function useWritingApi(
     return {
       openDocument,
       goTo: ({ documentId = session.documentId, ...place }) =>
-        documentId === session.documentId ? session.goTo(place, false) : openDocument(documentId, place),
+        documentId === session.documentId ? session.goTo(place) : openDocument(documentId, place),
       readSelection: async () => {
         const { paragraph, offset } = session.state.getState();
         return (await session.link.flush()) ?? { from: { paragraph, offset }, to: { paragraph, offset }, text: '' };

@@ -1,10 +1,14 @@
 import type { Mark } from 'prosemirror-model';
 import { Selection, type Command, type EditorState } from 'prosemirror-state';
 
+import { findStyle } from '@/core/model/styles';
+import { isSpoken, scriptRole, type Role } from '@/core/pages/roles';
+
 import { setBlockAttrs } from '../document/blocks';
 import { currentBlock, selectedBlocks, type PlacedBlock } from '../document/positions';
 import { attrsOf, schema } from '../document/schema';
-import type { ToggledAttribute, ToggledMark } from '../protocol';
+import type { Format, ToggledAttribute, ToggledMark } from '../protocol';
+import { settingOf } from '../setting';
 import { command } from './command';
 
 /** The marks that the next letter would have, or those of the first selected letter. */
@@ -33,40 +37,43 @@ export function setMark(name: 'font' | 'sizePt' | 'color', value: string | numbe
   return applyMark(name, () => (value === null ? undefined : schema.marks[name].create({ value })));
 }
 
-const SPEECH_STYLES = ['parenthetical', 'dialogue', 'lyrics'];
-
 /** The cue of the speech that holds the caret. */
-function currentCue(selection: Selection): PlacedBlock | undefined {
-  let block = currentBlock(selection);
-  while (SPEECH_STYLES.includes(attrsOf(block.node).style)) {
-    const previous = Selection.findFrom(selection.$from.doc.resolve(block.pos), -1);
+function currentCue(state: EditorState): PlacedBlock | undefined {
+  const roleOf = ({ node }: PlacedBlock): Role => scriptRole(findStyle(settingOf(state).sheet, attrsOf(node).style));
+  let block = currentBlock(state.selection);
+  while (isSpoken(roleOf(block))) {
+    const previous = Selection.findFrom(state.doc.resolve(block.pos), -1);
     if (!previous) return undefined;
     block = currentBlock(previous);
   }
-  return attrsOf(block.node).style === 'character' ? block : undefined;
+  return roleOf(block) === 'cue' ? block : undefined;
 }
 
-export function activeAttributes(selection: Selection): Record<ToggledAttribute, boolean> {
-  const { alignment, pageBreakBefore } = attrsOf(currentBlock(selection).node).attributes;
-  const cue = currentCue(selection);
+export function activeAttributes(state: EditorState): Format['attributes'] {
+  const { alignment, pageBreakBefore } = attrsOf(currentBlock(state.selection).node).attributes;
+  const cue = currentCue(state);
   return {
-    dual: cue !== undefined && attrsOf(cue.node).attributes.dual === true,
+    dual: cue ? attrsOf(cue.node).attributes.dual === true : null,
     centered: alignment === 'center',
     pageBreak: pageBreakBefore === true,
   };
 }
 
 const TOGGLES = {
-  dual: { field: 'dual', value: true, targets: (selection: Selection) => [currentCue(selection)] },
-  centered: { field: 'alignment', value: 'center', targets: selectedBlocks },
-  pageBreak: { field: 'pageBreakBefore', value: true, targets: (selection: Selection) => [currentBlock(selection)] },
+  dual: { field: 'dual', value: true, targets: (state: EditorState) => [currentCue(state)] },
+  centered: { field: 'alignment', value: 'center', targets: (state: EditorState) => selectedBlocks(state.selection) },
+  pageBreak: {
+    field: 'pageBreakBefore',
+    value: true,
+    targets: (state: EditorState) => [currentBlock(state.selection)],
+  },
 } as const;
 
 export function toggleAttribute(attribute: ToggledAttribute): Command {
   const { field, value, targets } = TOGGLES[attribute];
-  return command((tr) => {
-    const isOn = activeAttributes(tr.selection)[attribute];
-    for (const block of targets(tr.selection)) {
+  return command((tr, state) => {
+    const isOn = activeAttributes(state)[attribute];
+    for (const block of targets(state)) {
       if (!block) return false;
       const { [field]: _replaced, ...others } = attrsOf(block.node).attributes;
       setBlockAttrs(tr, block.pos, { attributes: isOn ? others : { ...others, [field]: value } });

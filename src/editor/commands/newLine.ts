@@ -39,7 +39,7 @@ export const newParagraph = command((tr, state) => {
     return openLineAt(tr, from === 1 ? from : to, sheet.styles[0].key);
   }
   const hadSelection = !tr.selection.empty;
-  const marks = (state.storedMarks ?? tr.selection.$from.marks()).filter(({ type }) => type.spec.inclusive !== false);
+  const marks = (state.storedMarks ?? tr.selection.$from.marks()).filter(({ attrs }) => 'value' in attrs);
   clearSelection(tr);
 
   const { $from } = tr.selection;
@@ -48,6 +48,7 @@ export const newParagraph = command((tr, state) => {
   if (isAtEnd($from)) {
     const next = findStyle(sheet, findStyle(sheet, style).nextStyleKey).key;
     openLineAt(tr, $from.after(), next);
+    // A chosen font, size or colour goes on to the next line. Emphasis ends with its paragraph.
     if (next === style) tr.setStoredMarks(marks);
   } else if ($from.parentOffset === 0) {
     tr.insert($from.before(), createBlock(style, NO_ATTRIBUTES));

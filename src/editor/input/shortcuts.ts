@@ -71,7 +71,8 @@ export function shortcuts(): Plugin {
       handleTextInput(view, from, _to, text, insertText) {
         if (staysInOneParagraph(view.state.selection)) view.dispatch(insertText());
         else typeOverSelection(text)(view.state, view.dispatch);
-        unexaminedFrom = Math.min(unexaminedFrom, from);
+        const isSameParagraph = unexaminedFrom >= view.state.selection.$from.start();
+        unexaminedFrom = isSameParagraph ? Math.min(unexaminedFrom, from) : from;
         examine(view);
         return true;
       },

@@ -19,6 +19,7 @@ export const caretLine = new Plugin({
       const { language, labels } = settingOf(state);
       return {
         role: 'textbox',
+        tabindex: '0',
         'aria-multiline': 'true',
         'aria-label': labels.text,
         lang: language,

@@ -39,7 +39,7 @@ export function documentCss(scope: string, setting: Setting, layout: Layout): st
   const fontSize = plain.sizePt * layout.point;
   const line = fontSize * lineHeight(plain, setting.kind === 'screenplay', layout);
   const lettersPerLine = (layout.width - layout.leftMargin - layout.rightMargin) / (fontSize * 0.55);
-  const openComments = comments.filter(({ resolved }) => !resolved);
+  const openComments = comments.filter(({ resolved }) => !resolved).map(({ id }) => `[data-comment=${quoted(id)}]`);
 
   return [
     `${scope} {
@@ -68,9 +68,6 @@ export function documentCss(scope: string, setting: Setting, layout: Layout): st
       ({ id, width, height }) =>
         `${scope} [data-image=${quoted(id)}] { width: ${width * POINTS_PER_PIXEL * layout.point}px; aspect-ratio: ${width / height} }`,
     ),
-    ...openComments.map(
-      ({ id }) =>
-        `${scope} [data-comment=${quoted(id)}] { background: var(--wash); box-shadow: 0 1.5px var(--accent) }`,
-    ),
+    `${scope} :is(${openComments.join()}) { background: var(--wash); box-shadow: 0 1.5px var(--accent) }`,
   ].join('\n');
 }

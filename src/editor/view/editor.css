@@ -236,7 +236,7 @@
   --inset: 0.4;
 }
 
-.foolscap-editor .match {
+.foolscap-editor :where(.match, [data-selected]) {
   border-radius: 2px;
   background: color-mix(in srgb, var(--accent) 26%, transparent);
 }

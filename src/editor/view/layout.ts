@@ -23,7 +23,7 @@ const REFLOW_POINT = { script: 1.25, prose: 1.5 };
 const REFLOW_MARGIN = 22;
 const WIDEST_REFLOW = 760;
 /** Every indent is cut by the same share, or a phone would leave dialogue three words a line. */
-const REFLOW_INDENT = 0.8;
+const REFLOW_INDENT = 0.68;
 
 export function layoutFor(available: number, { frame, kind, textScale }: Setting): Layout {
   const wanted = SHEET_POINT * textScale;

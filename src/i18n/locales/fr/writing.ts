@@ -5,7 +5,7 @@ export const writingStrings: Translation<typeof english> = {
   text: 'Texte',
   image: 'Image',
   imageUnreadable: 'Une image de ce document est illisible.',
-  cards: 'Fiches',
+  cards: 'Cartes',
   comments: 'Commentaires',
   export: 'Exporter',
   history: 'Historique des versions',

@@ -1,0 +1,59 @@
+import { manuscript } from '@test/support/projects';
+
+import { changeDocument } from '../model/documents';
+import { createParagraph, plainText } from '../model/paragraph';
+import type { Project } from '../model/project';
+import { findMatches } from './find';
+import { replaceMatches } from './replace';
+
+const textOf = ({ documents }: Project) => documents.map(({ paragraphs }) => paragraphs.map(plainText).join('\n'));
+
+function replace(project: Project, text: string, by: string, options = {}) {
+  const { keepCase, ...query } = { wholeWord: false, matchCase: false, keepCase: true, ...options };
+  return replaceMatches(project, findMatches(project.documents, { text, ...query }), { text: by, keepCase });
+}
+
+test.each([
+  ['MAYA, Maya’s, maya', 'MAYA', 'NORA', {}, 'NORA, Nora’s, nora'],
+  ['MAYA, Maya', 'maya', 'McKay', {}, 'MCKAY, McKay'],
+  ['Maya', 'maya', 'MARY ANN', {}, 'Mary Ann'],
+  ['Boats sail', 'boats', 'old ships', {}, 'Old ships sail'],
+  ['MAYA, Maya', 'maya', 'Nora', { keepCase: false }, 'Nora, Nora'],
+  ['MAYA, Maya', 'Maya', 'Nora', { matchCase: true }, 'MAYA, Nora'],
+  ['Mayan Amaya émaya Maya.', 'maya', 'Nora', { wholeWord: true }, 'Mayan Amaya émaya Nora.'],
+  ['ÉLODIE e\u0301lodie', 'élodie', 'zoé', {}, 'ZOÉ zoé'],
+  ['don’t', "don't", 'do not', {}, 'do not'],
+  ['a.c abc (x)', '.', '$&', {}, 'a$&c abc (x)'],
+  ['very very low', 'very ', '', {}, 'low'],
+])('in %j, %j to %j with %j', (text, found, by, options, result) => {
+  expect(textOf(replace(manuscript([[text]]), found, by, options).project)).toEqual([result]);
+});
+
+test('a match may span runs, and its replacement keeps the marks and anchors of its start', () => {
+  const runs = [{ text: 'Ma', italic: true as const, comments: ['c'] }, { text: 'ya rows' }];
+  const { project } = replace(manuscript([[createParagraph('body', runs)]]), 'maya', 'nora');
+  expect(project.documents[0].paragraphs[0].runs).toEqual([{ ...runs[0], text: 'Nora' }, { text: ' rows' }]);
+});
+
+test('undo restores every document exactly, and keeps what was typed since', () => {
+  const before = manuscript([['Maya rows. Maya bails.', 'Rain.'], ['MAYA!']]);
+  const { project, undo } = replace(before, 'maya', 'nora');
+  expect(undo(project)).toEqual(before);
+
+  const typed = changeDocument(project, project.documents[0].id, (document) => ({
+    ...document,
+    paragraphs: [
+      createParagraph('body', 'Nora rows hard. Nora bails.'),
+      document.paragraphs[1],
+      createParagraph('body', 'Sun.'),
+    ],
+  }));
+  expect(textOf(undo(typed))).toEqual(['Maya rows hard. Maya bails.\nRain.\nSun.', 'MAYA!']);
+});
+
+test('an unreadable document is never searched', () => {
+  const [document] = manuscript([['Maya']]).documents;
+  expect(
+    findMatches([{ ...document, unreadable: true }], { text: 'Maya', wholeWord: false, matchCase: false }),
+  ).toEqual([]);
+});

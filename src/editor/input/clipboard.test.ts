@@ -1,0 +1,76 @@
+import { Fragment, Slice } from 'prosemirror-model';
+
+import { createParagraph } from '@/core/model/paragraph';
+import { editorOn, TestEditor, testSetting } from '@test/support/editor';
+
+import { deleteSelection } from '../commands/deleting';
+import { toBlock } from '../document/convert';
+import { paste } from './clipboard';
+import { plainBlocks } from './pasted';
+
+const pasteText = (text: string) => paste(new Slice(Fragment.fromArray(plainBlocks(text)), 1, 1), text);
+const copy = (editor: TestEditor) => paste(editor.state.selection.content(), '');
+const ids = (editor: TestEditor) => editor.paragraphs.map(({ id }) => id ?? '').join();
+
+test('pasted lines are paragraphs, and join the text around the caret', () => {
+  expect(editorOn(['action: |']).run(pasteText('Salt.\nTar.')).lines).toEqual(['action: Salt.', 'action: Tar.|']);
+  expect(editorOn(['dialogue: <|>']).run(pasteText('a\r\n\r\nb')).lines).toEqual(['dialogue: <a', 'dialogue: b|>']);
+  expect(editorOn(['character: |']).run(pasteText('Al\nGo.')).lines).toEqual(['character: Al', 'dialogue: Go.|']);
+});
+
+test('Fountain becomes elements in a script, and stays text in prose', () => {
+  const fountain = pasteText('EXT. PIER - DAWN\n\nIRIS\n(low)\nCast off.');
+  expect(
+    editorOn(['action: Rain.|'])
+      .run(fountain)
+      .paragraphs.map(({ style }) => style),
+  ).toEqual(['action', 'scene-heading', 'character', 'parenthetical', 'dialogue']);
+  expect(editorOn(['body: |'], testSetting('manuscript')).run(fountain).lines[1]).toBe('body: IRIS');
+});
+
+describe('a scene’s id', () => {
+  const SCENES = ['scene-heading#a: |PIER', 'action: Rain.', 'scene-heading#b: |BOAT', 'action: Wind.'];
+
+  test('moves with a cut and paste, and comes back with undo', () => {
+    const editor = editorOn(SCENES);
+    const pasteCut = copy(editor);
+    expect(ids(editor.run(deleteSelection))).toBe('b,');
+    expect(ids(editor.press('Mod-End').run(pasteCut))).toBe('b,,a,,');
+    expect(editor.lines.slice(1, 4)).toEqual(['action: Wind.', 'scene-heading: PIER', 'action: Rain.']);
+    expect(ids(editor.run(pasteCut))).toBe('b,,a,,,,');
+    expect(ids(editor.press('Mod-z', 'Mod-z', 'Mod-z'))).toBe('a,,b,');
+  });
+
+  test('moves too when the cut ends at the scene’s last word', () => {
+    const editor = editorOn(['scene-heading#a: |PIER', 'action: Rain.|', 'scene-heading#b: BOAT']);
+    const pasteCut = copy(editor);
+    expect(ids(editor.run(deleteSelection).press('Mod-End').run(pasteCut))).toBe(',b,a,');
+  });
+
+  test('stays with the original when a copy is pasted above it, or in another document', () => {
+    const editor = editorOn(SCENES);
+    const pasteCopy = copy(editor);
+    expect(ids(editor.press('Mod-Home').run(pasteCopy))).toBe(',,a,,b,');
+    expect(ids(editorOn(['action: |'], testSetting('screenplay', { takenSceneIds: ['a', 'b'] })).run(pasteCopy))).toBe(
+      ',,',
+    );
+  });
+});
+
+test('a comment’s anchor moves with a cut, and is not copied', () => {
+  const anchored = createParagraph('body', [{ text: 'Oak', comments: ['c'] }, { text: ' elm' }]);
+  const setting = testSetting('manuscript', { comments: [{ id: 'c', resolved: false }] });
+  const selected = () =>
+    new TestEditor([anchored], setting).select({ paragraph: 0, offset: 0 }, { paragraph: 0, offset: 3 });
+  const pasteOak = copy(selected());
+  expect(selected().press('Mod-End').run(pasteOak).paragraphs[0].runs).toEqual([anchored.runs[0], { text: ' elmOak' }]);
+  expect(selected().run(deleteSelection).press('Mod-End').run(pasteOak).paragraphs[0].runs).toEqual([
+    { text: ' elm' },
+    anchored.runs[0],
+  ]);
+});
+
+test('an image from another project is left out, and costs no selected text', () => {
+  const image = new Slice(Fragment.from(toBlock(createParagraph('action', '', { imageId: 'foreign' }))), 0, 0);
+  expect(editorOn(['action: |Rain.|']).run(paste(image, '')).lines).toEqual(['action: Rain.|']);
+});

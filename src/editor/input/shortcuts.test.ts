@@ -1,0 +1,85 @@
+import { editorOn, testSetting } from '@test/support/editor';
+
+import { commandFor } from '../commands/commandFor';
+import { completionOf } from './completion';
+
+describe('element shortcuts', () => {
+  test.each([
+    ['action', 'int.', 'scene-heading'],
+    ['action', 'EXT.', 'scene-heading'],
+    ['action', 'CUT TO:', 'transition'],
+    ['action', 'WHIP PAN TO:', 'transition'],
+    ['action', 'fade out.', 'transition'],
+    ['dialogue', '(', 'parenthetical'],
+  ])('in %s, %s makes a %s, and one undo takes that back', (style, typed, made) => {
+    const editor = editorOn([`${style}: |`]).type(typed);
+    expect(editor.lines).toEqual([`${made}: ${typed}|`]);
+    expect(editor.press('Mod-z').lines).toEqual([`${style}: ${typed}|`]);
+    expect(editor.type(' a').lines).toEqual([`${style}: ${typed} a|`]);
+  });
+
+  test.each([
+    ['action', 'He turns to:'],
+    ['action', 'A hint. Next.'],
+    ['action', 'FADE IN:'],
+    ['dialogue', 'int. CUT TO: (no)'],
+    ['action', '"It\'s -- late"'],
+  ])('in %s, %s stays as typed', (style, typed) => {
+    expect(editorOn([`${style}: |`]).type(typed).lines).toEqual([`${style}: ${typed}|`]);
+  });
+});
+
+describe('punctuation in prose', () => {
+  test.each([
+    ['en', `"It's late--" she said, 'so--go.'`, '“It’s late—” she said, ‘so—go.’'],
+    ['en', `He stopped--"Wait."`, 'He stopped—“Wait.”'],
+    ['fr', `" C'est tard " et "oui"`, '«\u00a0C’est tard\u00a0» et «\u00a0oui\u00a0»'],
+    ['es', '--Dijo "¿ya?"', '—Dijo «¿ya?»'],
+  ] as const)('%s: %s', (language, typed, shown) => {
+    expect(editorOn(['body: |'], testSetting('manuscript', { language })).type(typed).lines).toEqual([
+      `body: ${shown}|`,
+    ]);
+  });
+
+  test('one undo gives the straight mark back', () => {
+    expect(editorOn(['body: 6|'], testSetting('manuscript')).type('"').press('Mod-z').lines).toEqual(['body: 6"|']);
+  });
+});
+
+describe('completion', () => {
+  const SCRIPT = [
+    'scene-heading: INT. BOAT - CABIN - DUSK',
+    'character: Otto',
+    'character: MAYA (ON RADIO)',
+    'character: otto',
+    'character: Mara',
+  ];
+  const after = (style: string, typed = '') => editorOn([...SCRIPT, `${style}: |`]).type(typed);
+  const labels = (editor: ReturnType<typeof after>) => completionOf(editor.state).suggestions.map(({ label }) => label);
+  const take = (index: number) => commandFor({ name: 'complete', index });
+
+  test('offers the previous speaker but one first, then narrows as letters come', () => {
+    expect(labels(after('character'))).toEqual(['OTTO', 'MARA', 'MAYA']);
+    expect(labels(after('character', 'ma'))).toEqual(['MARA', 'MAYA']);
+    expect(labels(after('character', 'zed'))).toEqual([]);
+  });
+
+  test('offers extensions after a known name, the script’s own first', () => {
+    expect(after('character', 'maya').run(take(0)).lines.pop()).toBe('character: maya (ON RADIO)|');
+    expect(after('character', 'maya (v').run(take(0)).lines.pop()).toBe('character: maya (V.O.)|');
+  });
+
+  test('builds a heading from its start, a location and a time', () => {
+    expect(after('scene-heading').run(take(1)).run(take(0)).run(take(0)).lines.pop()).toBe(
+      'scene-heading: EXT. BOAT - CABIN - DUSK|',
+    );
+    expect(labels(after('scene-heading', 'ext. pier - d'))).toEqual(['DUSK', 'DAY', 'DAWN']);
+  });
+
+  test('never takes Tab, and takes Return only once a suggestion is chosen', () => {
+    expect(after('character', 'o').press('ArrowDown', 'Tab').lines.pop()).toBe('parenthetical: o|');
+    expect(after('character', 'o').press('Enter').lines.slice(-2)).toEqual(['character: o', 'dialogue: |']);
+    expect(after('character', 'ma').press('ArrowDown', 'ArrowDown', 'Enter').lines.pop()).toBe('character: MAYA|');
+    expect(after('character', 'o').press('ArrowDown', 'Escape', 'Enter').lines.pop()).toBe('dialogue: |');
+  });
+});

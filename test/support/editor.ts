@@ -1,0 +1,99 @@
+import { TextSelection, type Command, type Transaction } from 'prosemirror-state';
+import type { EditorView } from 'prosemirror-view';
+
+import { createParagraph, plainText, type Paragraph } from '@/core/model/paragraph';
+import type { TextPoint } from '@/core/model/place';
+import { standardStyleSheet } from '@/core/model/templates';
+import { frameOf } from '@/core/pages/geometry';
+import { paragraphsOf } from '@/editor/document/convert';
+import { pointAt, selectionAt } from '@/editor/document/positions';
+import { createEditorState } from '@/editor/editorState';
+import type { Setting } from '@/editor/protocol';
+import { PALETTES } from '@/theme/palette';
+
+export function testSetting(kind: 'screenplay' | 'manuscript' = 'screenplay', fields: Partial<Setting> = {}): Setting {
+  const sheet = standardStyleSheet(kind, 'en', 'sheet');
+  return {
+    ...{ kind, sheet, frame: frameOf(sheet.page, kind), language: 'en', title: null, images: [], comments: [] },
+    ...{ takenSceneIds: [], scheme: 'dark', colors: PALETTES.dark, textScale: 1, styleNames: {} },
+    labels: { text: 'Text', rename: 'Rename', image: 'Image', dual: 'at once', pageBreak: 'Page break' },
+    ...fields,
+  };
+}
+
+/** The editor's state and plugins with no screen, driven through the same handlers as real keys. */
+export class TestEditor {
+  state;
+  onTransaction = (_tr: Transaction) => {};
+  private readonly view = this as unknown as EditorView;
+
+  constructor(paragraphs: readonly Paragraph[], setting = testSetting()) {
+    this.state = createEditorState({ paragraphs, setting, place: { paragraph: 0 } }, () => {});
+  }
+
+  readonly dispatch = (tr: Transaction) => {
+    this.state = this.state.apply(tr);
+    this.onTransaction(tr);
+  };
+
+  get paragraphs() {
+    return paragraphsOf(this.state.doc);
+  }
+
+  /** Each paragraph as `style: text`, with `|` at the caret. */
+  get lines() {
+    const caret = pointAt(
+      this.state.selection instanceof TextSelection ? this.state.selection.$head : this.state.selection.$from,
+    );
+    return this.paragraphs.map((paragraph, index) => {
+      const text = paragraph.imageId ? '[image]' : plainText(paragraph);
+      return `${paragraph.style}: ${index === caret.paragraph ? `${text.slice(0, caret.offset)}|${text.slice(caret.offset)}` : text}`;
+    });
+  }
+
+  select(from: TextPoint, to = from) {
+    const [anchor, head] = [from, to].map((point) => selectionAt(this.state.doc, point));
+    this.dispatch(this.state.tr.setSelection(from === to ? anchor : TextSelection.between(anchor.$from, head.$from)));
+    return this;
+  }
+
+  run(command: Command) {
+    command(this.state, this.dispatch);
+    return this;
+  }
+
+  /** Presses keys named as in a keymap. Backspace within a paragraph is the browser's, and is played here too. */
+  press(...names: string[]) {
+    for (const name of names) {
+      const key = name.split('-').pop();
+      const event = { key, shiftKey: name.includes('Shift-'), ctrlKey: name.includes('Mod-') } as KeyboardEvent;
+      const isHandled = this.state.plugins.some((plugin) => plugin.props.handleKeyDown?.call(plugin, this.view, event));
+      const { from, to, empty } = this.state.selection;
+      if (!isHandled && key === 'Backspace') this.dispatch(this.state.tr.delete(empty ? from - 1 : from, to));
+    }
+    return this;
+  }
+
+  type(text: string) {
+    for (const letter of text) {
+      const { from, to } = this.state.selection;
+      const insert = () => this.state.tr.insertText(letter);
+      this.state.plugins.some((plugin) =>
+        plugin.props.handleTextInput?.call(plugin, this.view, from, to, letter, insert),
+      );
+    }
+    return this;
+  }
+}
+
+/** An editor on lines of `style: text`. One `|` is the caret, and two are the ends of a selection. */
+export function editorOn(lines: readonly string[], setting?: Setting) {
+  const marks: TextPoint[] = [];
+  const paragraphs = lines.map((line, paragraph) => {
+    const [, style, id, marked] = /^([\w-]+)(?:#(\w+))?: ([^]*)$/.exec(line)!;
+    const parts = marked.split('|');
+    parts.slice(1).forEach((_part, at) => marks.push({ paragraph, offset: parts.slice(0, at + 1).join('').length }));
+    return createParagraph(style, parts.join(''), id ? { id } : undefined);
+  });
+  return new TestEditor(paragraphs, setting).select(marks[0], marks[1]);
+}
