@@ -6,7 +6,7 @@ const moduleNameMapper = {
   '^@test/(.*)$': '<rootDir>/test/$1',
 };
 
-const ES_MODULES = ['@exodus/bytes', 'jschardet'];
+const ES_MODULES = ['@exodus/bytes', 'jschardet', 'fontkit', 'restructure', 'unicode-', 'linebreak', 'dfa', 'brotli'];
 const PHONE_PACKAGES = ['@?react-native', '@?expo', 'nativewind', '@gorhom', '@shopify', 'standard-navigation'];
 const compileOnly = (packages) => [`/node_modules/(?!${packages.join('|')})`];
 

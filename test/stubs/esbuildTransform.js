@@ -1,3 +1,5 @@
+const { pathToFileURL } = require('node:url');
+
 const { transformSync } = require('esbuild');
 
 // Code with no JSX needs no Babel, and esbuild compiles it many times faster.
@@ -9,6 +11,7 @@ module.exports = {
       format: 'cjs',
       target: 'node20',
       supported: { 'dynamic-import': false },
+      define: { 'import.meta.url': JSON.stringify(pathToFileURL(sourcefile).href) },
       sourcemap: 'inline',
     }),
 };

@@ -21,7 +21,11 @@ export function ProjectTabBar({ state, navigation, insets }: BottomTabBarProps):
   const { t } = useTranslation();
   const id = useProjectId();
   return (
-    <View className="items-center border-t border-hairline bg-screen" style={{ paddingBottom: insets.bottom }}>
+    <View
+      role="navigation"
+      className="items-center border-t border-hairline bg-screen"
+      style={{ paddingBottom: insets.bottom }}
+    >
       <View role="tablist" className="w-full max-w-[520px] flex-row">
         {TABS.map(({ route, name, glyph }) => {
           const isCurrent = state.routes[state.index].name === route;

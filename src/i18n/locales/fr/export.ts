@@ -49,7 +49,7 @@ export const exportStrings: Translation<typeof english> = {
     anonymousHint:
       'Aucun nom dans la page de titre, les en-têtes, les propriétés ou le nom du fichier, et aucune note.',
     includeNotes: 'Inclure les notes',
-    includeNotesHint: 'Commentaires, fiches et plan, si le format le permet.',
+    includeNotesHint: 'Commentaires, cartes et plan, si le format le permet.',
     paper: 'Papier',
     letter: 'Lettre US',
     a4: 'A4',
