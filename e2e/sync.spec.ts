@@ -2,12 +2,25 @@ import AxeBuilder from '@axe-core/playwright';
 
 import { manuscript } from '@test/support/projects';
 import { startDavServer } from '@test/support/sync/davServer';
+import { hardware, startDevice } from '@test/support/sync/device';
 import { ACCOUNT } from '@test/support/sync/loopback';
+import { webDavClient } from '@test/support/sync/webDavClient';
 
 import { projectCard } from './support/projects';
 import { seedProject } from './support/seedProject';
-import { button, connect, editOfflineThenConflict, expectBadge, field, test, toLibrary } from './support/syncing';
+import {
+  button,
+  connect,
+  editOfflineThenConflict,
+  expectBadge,
+  field,
+  openChapter,
+  syncNow,
+  test,
+  toLibrary,
+} from './support/syncing';
 import { expect } from './support/test';
+import { expectLines } from './support/writing';
 
 let server: Awaited<ReturnType<typeof startDavServer>>;
 test.beforeEach(async () => void (server = await startDavServer()));
@@ -61,6 +74,29 @@ test('connecting names each fault, and a refused sign-in asks for another', asyn
   await toLibrary(page);
   await expectBadge(page, 'Slack Water', 'Local');
   expect(server.files.size).toBe(2);
+});
+
+test('an open editor takes in text from another device, and typing goes on from it', async ({ page }) => {
+  const other = await startDevice(hardware(1), webDavClient(server.url));
+  const id = await other.create([['Oak.']]);
+  await other.sync();
+  await page.clock.install();
+  await page.goto('/sync');
+  await connect(page, server.url);
+  await expect(page.getByText('Synced', { exact: true })).toBeVisible();
+  await toLibrary(page);
+  await (await openChapter(page, 'Slack Water')).getByText('Oak.').click();
+
+  await other.write(id, 0, 'Elm.');
+  await other.sync();
+  await page.clock.fastForward('05:00');
+  await expectLines(page, ['body: Oak.', 'body: Elm.']);
+  await page.keyboard.press('End');
+  await page.keyboard.type(' Ash.');
+  await toLibrary(page);
+  await syncNow(page);
+  await other.sync();
+  expect([other.titles(), await other.text(id)]).toEqual([['Slack Water'], [['Oak. Ash.', 'Elm.']]]);
 });
 
 test('a picked folder syncs both ways, and one tap renews access to it', async ({ page }) => {

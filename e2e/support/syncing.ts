@@ -4,6 +4,7 @@ import { ACCOUNT } from '@test/support/sync/loopback';
 
 import { createProject, openProject, projectCard } from './projects';
 import { test as base, expect } from './test';
+import { editor } from './writing';
 
 /** `otherPage` is a second device, with storage and a network of its own. */
 export const test = base.extend<{ otherPage: Page }>({
@@ -44,13 +45,13 @@ export async function syncNow(page: Page) {
 export const expectBadge = (page: Page, title: string, badge: string, timeout?: number) =>
   expect(projectCard(page, title)).toContainText(badge, { timeout });
 
-async function openChapter(page: Page, title: string) {
+export async function openChapter(page: Page, title: string) {
   await openProject(page, title);
   await page.getByText('Chapter 1', { exact: true }).filter({ visible: true }).click();
-  return page.locator('.ProseMirror');
+  return editor(page);
 }
 
-export async function typeInto(page: Page, title: string, text: string) {
+async function typeInto(page: Page, title: string, text: string) {
   await (await openChapter(page, title)).locator('[data-style=body]').last().click();
   await page.keyboard.press('End');
   await page.keyboard.type(text);

@@ -15,7 +15,7 @@ interface Props {
   service: SyncService;
   /** The connection whose sign-in has ended. */
   earlier: ServerConnection | null;
-  onConnected?: () => void;
+  onConnected: () => void;
 }
 
 const INPUTS: Readonly<Record<ServerField, TextInputProps>> = {

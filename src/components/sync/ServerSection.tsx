@@ -41,9 +41,7 @@ export function ServerSection({
         />
       )}
       <TargetNotices target="cloudFiles" />
-      {(!connection || isSignedOut) && (
-        <ServerForm service={service} earlier={connection} onConnected={connection ? undefined : onConnected} />
-      )}
+      {(!connection || isSignedOut) && <ServerForm service={service} earlier={connection} onConnected={onConnected} />}
     </>
   );
 }

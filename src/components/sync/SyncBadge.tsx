@@ -36,12 +36,13 @@ export function SyncBadge({ projectId }: { projectId: string }): ReactElement {
   const badge = useBadge(projectId);
   const problem = useSyncState((sync) => problemFor(sync, projectId));
   const { glyph, color } = LOOKS[badge];
-  const remedy = problem === 'signed-out' || problem === 'access-lapsed' ? t(`remedies.${problem}`) : [];
+  const remedy = problem === 'signed-out' || problem === 'access-lapsed' ? t(`remedies.${problem}`) : undefined;
+  const word = t(`badges.${badge}`);
   const content = (
     <>
       <Icon glyph={glyph} size={15} color={color} />
-      <AppText kind="detail" color={color} className="shrink">
-        {[t(`badges.${badge}`), remedy].flat().join(' · ')}
+      <AppText kind="detail" color={color} numberOfLines={1} className="shrink">
+        {remedy ?? word}
       </AppText>
     </>
   );
@@ -55,7 +56,7 @@ export function SyncBadge({ projectId }: { projectId: string }): ReactElement {
   const mend = (): void =>
     problem === 'access-lapsed' ? void act((service) => service.renewFolder()) : router.navigate(routes.sync);
   return (
-    <Touchable className={FRAME} onPress={mend}>
+    <Touchable aria-label={remedy ? `${word} · ${remedy}` : word} className={FRAME} onPress={mend}>
       {content}
     </Touchable>
   );

@@ -28,7 +28,7 @@ interface ServerForm {
 export function useServerForm(
   service: SyncService,
   earlier: ServerConnection | null,
-  onConnected?: () => void,
+  onConnected: () => void,
 ): ServerForm {
   const [draft, setDraft] = useState<Draft>({ ...BLANK, address: earlier?.address ?? '', ...earlier?.account });
   const [hasTried, setTried] = useState(false);
@@ -45,8 +45,7 @@ export function useServerForm(
     setProblem(undefined);
     setConnecting(true);
     try {
-      await service.connectServer({ address, account }, password);
-      onConnected?.();
+      if (await service.connectServer({ address, account }, password)) onConnected();
     } catch (error) {
       setProblem(problemOf(error));
     }

@@ -30,7 +30,7 @@ export function targetOf(sync: SyncState, projectId: string): SyncTarget {
 export function isSynced(sync: SyncState, { id, version }: { id: string; version: VersionVector }): boolean {
   const record = sync.records[id];
   const connection = record && record.target !== 'none' && sync.connections[record.target];
-  if (!connection || !record.syncedVersion || record.remotePath !== remotePathOf(connection.address, id)) return false;
+  if (!connection || !record.syncedVersion || record.remotePath !== remotePathOf(connection, id)) return false;
   return compareVersions(record.syncedVersion, version) === 'equal';
 }
 

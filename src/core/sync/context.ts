@@ -2,7 +2,7 @@ import type { CodecTools } from '../library/folder/hash';
 import type { Library } from '../library/library';
 import type { Environment } from '../model/environment';
 import type { CloudFiles } from './cloudFiles';
-import type { RemoteTarget } from './records';
+import type { Connection, RemoteTarget } from './records';
 import type { SyncLedger } from './state';
 
 export interface LocalSide {
@@ -15,6 +15,6 @@ export interface LocalSide {
 /** Everything that one sync with one place needs. */
 export interface SyncContext extends LocalSide {
   readonly target: RemoteTarget;
-  readonly address: string;
+  readonly connection: Connection;
   readonly files: CloudFiles;
 }

@@ -94,7 +94,7 @@ it('makes no conflict of a put whose reply was lost, even after more typing', as
     if (call === 'put' && path.endsWith('manifest.json')) throw new SyncFailure('unreachable');
     return reply;
   };
-  expect([(await phone.sync()).problem, phone.badge(id)]).toEqual(['unreachable', 'pending']);
+  expect([(await phone.sync()).projects[id], phone.badge(id)]).toEqual(['unreachable', 'pending']);
   phone.wire.around = around;
   await phone.write(id, 0, 'Two.');
   await syncBoth();
@@ -239,17 +239,25 @@ describe('targets', () => {
     expect(await tablet.text(id)).toEqual(CHAPTERS);
   });
 
-  it('resumes with the same server, but sends nothing to another unasked', async () => {
+  it.each([
+    ['the same server', {}, 'synced'],
+    ['another server', { address: 'https://other.example' }, 'local'],
+    ['another account', { account: { method: 'password', username: 'editor' } }, 'local'],
+  ] as const)('resumes unasked only where it synced before: %s', async (_, change, badge) => {
     const { phone, id } = await syncedPair();
-    const { library, ledger } = phone;
-    const server = ledger.store.getState().connections.cloudFiles!;
-    const badges = [];
-    for (const address of [server.address, 'https://other.example']) {
-      await ledger.changeConnections({ cloudFiles: null });
-      badges.push(phone.badge(id));
-      await addConnection(library, ledger, { cloudFiles: { ...server, address } });
-      badges.push(phone.badge(id));
-    }
-    expect(badges).toEqual(['local', 'synced', 'local', 'local']);
+    await phone.ledger.changeConnections({ cloudFiles: null });
+    expect(phone.badge(id)).toBe('local');
+    await addConnection(phone.library, phone.ledger, { ...phone.connection, ...change });
+    expect(phone.badge(id)).toBe(badge);
+  });
+
+  it('is not held up by one project that the server will not take', async () => {
+    const { phone, id } = await syncedPair();
+    const stuck = await phone.create([['Fir.']]);
+    await phone.write(id, 0, 'More.');
+    phone.wire.around = (_call, path, send) =>
+      path.startsWith(stuck) ? Promise.reject(new SyncFailure('unreachable')) : send();
+    await phone.sync();
+    expect([phone.badge(stuck), phone.badge(id)]).toEqual(['pending', 'synced']);
   });
 });

@@ -1,6 +1,7 @@
 import { isSynced, targetOf } from './badge';
 import type { SyncContext } from './context';
 import { endsAccess, problemOf, type SyncProblem } from './failure';
+import { placeOf } from './records';
 import type { Outcome } from './state';
 import { syncProject } from './syncProject';
 
@@ -45,7 +46,9 @@ async function syncWithRetries(context: SyncContext, id: string): Promise<SyncPr
       return null;
     } catch (error) {
       const problem = problemOf(error);
-      if (problem === 'unreachable' || endsAccess(problem)) throw error;
+      if (endsAccess(problem)) throw error;
+      // If the place still answers, the trouble is this project's own, such as a locked or very large file.
+      if (problem === 'unreachable') await context.files.list('');
       if (problem !== 'stale' || attempt === ATTEMPTS) return problem;
     }
   }
@@ -53,7 +56,7 @@ async function syncWithRetries(context: SyncContext, id: string): Promise<SyncPr
 
 /** One sync with one place. A project that fails does not stop the others. It never rejects. */
 export async function syncTarget(context: SyncContext, scope: Scope): Promise<Outcome> {
-  const { ledger, target, address } = context;
+  const { ledger, target, connection } = context;
   const projects = { ...ledger.store.getState().status[target].projects };
   const visited = new Set<string>();
 
@@ -61,7 +64,8 @@ export async function syncTarget(context: SyncContext, scope: Scope): Promise<Ou
     for (const id of ids.filter((each) => !visited.has(each))) {
       const sync = ledger.store.getState();
       // The writer may disconnect, or move a project, while this runs.
-      if (sync.connections[target]?.address !== address || !(areNew || targetOf(sync, id) === target)) continue;
+      const isConnected = placeOf(sync.connections[target]) === placeOf(connection);
+      if (!isConnected || !(areNew || targetOf(sync, id) === target)) continue;
       visited.add(id);
       if (sync.records[id]?.target !== target) await ledger.changeRecord(id, { target });
       const problem = await syncWithRetries(context, id);

@@ -47,6 +47,8 @@ export type ServerConnection = z.infer<typeof serverSchema>;
 const folderSchema = z.object({ address: z.string(), name: z.string() });
 export type FolderConnection = z.infer<typeof folderSchema>;
 
+export type Connection = ServerConnection | FolderConnection;
+
 export const connectionsSchema = z.object({
   cloudFiles: serverSchema.nullable(),
   platformCloud: folderSchema.nullable(),
@@ -64,6 +66,13 @@ export const NO_CONNECTIONS: Connections = {
   lastSyncedAt: null,
 };
 
-export function remotePathOf(address: string, projectId: string): string {
-  return `${address}/${projectId}`;
+/** Names where a connection leads. One address shows each account different files. */
+export function placeOf(connection: Connection | null): string | undefined {
+  if (!connection || !('account' in connection)) return connection?.address;
+  const { address, account } = connection;
+  return `${account.method === 'password' ? account.username : account.issuer} at ${address}`;
+}
+
+export function remotePathOf(connection: Connection, projectId: string): string {
+  return `${placeOf(connection)}/${projectId}`;
 }

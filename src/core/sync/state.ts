@@ -25,7 +25,6 @@ export interface TargetStatus extends Outcome {
 }
 
 export interface SyncState {
-  readonly isLoaded: boolean;
   readonly connections: Connections;
   readonly records: Readonly<Record<string, SyncRecord | undefined>>;
   readonly status: Readonly<Record<RemoteTarget, TargetStatus>>;
@@ -54,7 +53,6 @@ const RECORD_PREFIX = 'sync.record.';
 
 export function createLedger(storage: KeyValueStorage): SyncLedger {
   const store = createStore<SyncState>(() => ({
-    isLoaded: false,
     connections: NO_CONNECTIONS,
     records: {},
     status: { cloudFiles: IDLE, platformCloud: IDLE },
@@ -72,7 +70,7 @@ export function createLedger(storage: KeyValueStorage): SyncLedger {
       const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(RECORD_PREFIX));
       const records = Object.fromEntries(await Promise.all(keys.map(readRecord)));
       const connections = jsonOrNull(connectionsSchema, await storage.getItem(CONNECTIONS_KEY)) ?? NO_CONNECTIONS;
-      store.setState({ isLoaded: true, records, connections });
+      store.setState({ records, connections });
     },
     changeConnections(change) {
       const connections = { ...store.getState().connections, ...change };

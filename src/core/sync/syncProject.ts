@@ -33,7 +33,7 @@ async function publish(context: SyncContext, id: string, local: Edition, remote:
     twin?.rev ?? (await files.put(`${id}/${own.name}`, new TextEncoder().encode(editionText(local)), own.rev));
 
   const record = ledger.store.getState().records[id] ?? BLANK_RECORD;
-  const remotePath = remotePathOf(context.address, id);
+  const remotePath = remotePathOf(context.connection, id);
   const noted = record.remotePath === remotePath ? record.unnamed : null;
   const elsewhere = manifests.filter(({ name }) => name !== own.name).map(({ edition }) => edition);
   await ledger.changeRecord(id, {

@@ -25,9 +25,18 @@ function whenReady({ store }: Library): Promise<void> {
 export function createSync(library: Library): Sync & { start(): () => void } {
   const ledger = createLedger(AsyncStorage);
   let starting: Promise<SyncService> | undefined;
+  let loading: Promise<void> | undefined;
+
+  function load(): Promise<void> {
+    loading ??= ledger.load().catch((error: unknown) => {
+      loading = undefined;
+      throw error;
+    });
+    return loading;
+  }
 
   async function startService(): Promise<SyncService> {
-    if (!ledger.store.getState().isLoaded) await ledger.load();
+    await load();
     const [{ startSyncService }] = await Promise.all([import('./service'), whenReady(library)]);
     return startSyncService({ library, ledger, env: appEnvironment, tools: appCodecTools });
   }
@@ -41,7 +50,7 @@ export function createSync(library: Library): Sync & { start(): () => void } {
   }
 
   async function resume(): Promise<void> {
-    await ledger.load();
+    await load();
     if (connectedTargets(ledger.store.getState()).length > 0) await service();
   }
 

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import type { CloudFiles } from '@/core/sync/cloudFiles';
 import type { LocalSide } from '@/core/sync/context';
 import { folderFiles } from '@/core/sync/drivers/folder';
-import type { FolderConnection, RemoteTarget, ServerConnection, SyncTarget } from '@/core/sync/records';
+import type { Connection, FolderConnection, RemoteTarget, ServerConnection, SyncTarget } from '@/core/sync/records';
 import { compareConflict, settleConflict, type Comparison, type Settlement } from '@/core/sync/settle';
 import { addConnection } from '@/core/sync/targets';
 import { redirectUri } from '@/platform/authorize';
@@ -18,8 +18,8 @@ import { secretFor, serverFiles, tidyConnection } from './server';
 export interface SyncService {
   readonly canPickFolder: boolean;
   readonly redirectUri: string;
-  /** Connects, or signs in again. Nothing is kept unless the server proves fit. */
-  connectServer(connection: ServerConnection, password: string): Promise<void>;
+  /** Connects or signs in again, and says whether the place is new. Nothing is kept unless it proves fit. */
+  connectServer(connection: ServerConnection, password: string): Promise<boolean>;
   connectFolder(): Promise<void>;
   renewFolder(): Promise<void>;
   /** Deletes nothing, here or there, but the secret. */
@@ -43,13 +43,13 @@ export async function startSyncService(side: LocalSide): Promise<SyncService> {
     running.delete(target);
   }
 
-  function run(target: RemoteTarget, address: string, files: CloudFiles): void {
+  function run(target: RemoteTarget, connection: Connection, files: CloudFiles): void {
     stopRunning(target);
-    running.set(target, { files, runner: startRunner({ ...side, target, address, files }) });
+    running.set(target, { files, runner: startRunner({ ...side, target, connection, files }) });
   }
 
   const runFolder = (folder: FolderConnection): void =>
-    run('platformCloud', folder.address, folderFiles(openFolder(folder, moveFolder)));
+    run('platformCloud', folder, folderFiles(openFolder(folder, moveFolder)));
 
   /** Renewing access shows the picker, where the writer may choose another folder. */
   async function moveFolder(folder: FolderConnection): Promise<void> {
@@ -66,7 +66,7 @@ export async function startSyncService(side: LocalSide): Promise<SyncService> {
   }
 
   const { cloudFiles, platformCloud } = ledger.store.getState().connections;
-  if (cloudFiles) run('cloudFiles', cloudFiles.address, serverFiles(cloudFiles, await secretFor(cloudFiles)));
+  if (cloudFiles) run('cloudFiles', cloudFiles, serverFiles(cloudFiles, await secretFor(cloudFiles)));
   if (platformCloud) runFolder(platformCloud);
 
   const stopWatchingNetwork = onReconnect(() => runners().forEach((runner) => runner.syncSoon()));
@@ -88,17 +88,18 @@ export async function startSyncService(side: LocalSide): Promise<SyncService> {
       try {
         if (connection.account.method === 'password') await secret.write(password);
         await files.signIn();
-        await addConnection(library, ledger, { cloudFiles: connection });
       } catch (error) {
         await secret.erase();
         throw error;
       }
-      run('cloudFiles', connection.address, files);
+      const isNew = await addConnection(library, ledger, connection);
+      run('cloudFiles', connection, files);
       if (earlier && !isEqual(earlier, connection)) await (await secretFor(earlier)).erase();
+      return isNew;
     },
     async connectFolder() {
       const folder = await pickFolder();
-      await addConnection(library, ledger, { platformCloud: folder });
+      await addConnection(library, ledger, folder);
       runFolder(folder);
     },
     async renewFolder() {

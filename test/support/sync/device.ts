@@ -52,14 +52,10 @@ export async function startDevice(kept: ReturnType<typeof hardware>, files: Clou
   await library.start();
   await ledger.load();
   const address = 'https://dav.example';
-  await addConnection(
-    library,
-    ledger,
-    target === 'cloudFiles'
-      ? { cloudFiles: { address, account: { method: 'password', username: 'writer' } } }
-      : { platformCloud: { address, name: 'Cloud' } },
-  );
-  const context = { library, ledger, env, tools: { pause: async () => undefined }, target, address, files };
+  const account = { method: 'password', username: 'writer' } as const;
+  const connection = target === 'cloudFiles' ? { address, account } : { address, name: 'Cloud' };
+  await addConnection(library, ledger, connection);
+  const context = { library, ledger, env, tools: { pause: async () => undefined }, target, connection, files };
   const summaries = () => library.store.getState().summaries;
 
   return {
