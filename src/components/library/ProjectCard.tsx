@@ -58,7 +58,9 @@ export function ProjectCard({ project, onRenaming }: Props): ReactElement {
             {/* It lies over the foot of the card's button, because the badge can be a button of its own. */}
             <View pointerEvents="box-none" className="-mt-11 flex-row items-center gap-3 pl-[76px]">
               <View pointerEvents="none" className="shrink">
-                <AppText kind="detail">{timeAgo(project.updatedAt, i18n)}</AppText>
+                <AppText kind="detail" numberOfLines={1}>
+                  {timeAgo(project.updatedAt, i18n)}
+                </AppText>
               </View>
               <SyncBadge projectId={id} />
             </View>

@@ -114,7 +114,7 @@ describe('when no file of the newest generation can be read', () => {
     const { version } = (await library.sync.snapshot(id)) as Manifest;
     // The lost save may be in the cloud, and must not pass for an ancestor of what was written since.
     expect(compareVersions(version, manifest.version)).toBe('concurrent');
-    expect(pathsLike(disk, /main/)).toHaveLength(4);
+    expect(pathsLike(disk, /main/)).toHaveLength(5);
     expect(damaged()).toEqual(before);
   });
 

@@ -65,6 +65,13 @@ test('the trash keeps a project for 30 days, and then only its tombstone', async
   await expect(reopened(disk, id)).rejects.toMatchObject({ reason: 'missing' });
 });
 
+test('writing in a project takes it out of the trash', async () => {
+  const { library, disk, id } = await libraryWith({ ...novel(), deletedAt: '2027-01-01T00:00:00.000Z' });
+  library.update(id, typing('Still here.'), { typing: true });
+  await library.flush();
+  expect((await reopened(disk, id)).deletedAt).toBeNull();
+});
+
 test('a purge works on a full disk', async () => {
   const { disk, id } = await libraryWith(novel());
   const files = memoryFiles(disk);

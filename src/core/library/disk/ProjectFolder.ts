@@ -19,6 +19,8 @@ export interface Loaded {
 export class ProjectFolder {
   /** The newest first. */
   generations: readonly Generation[] = [];
+  /** The manifests that were written through this object, which pruning need not read back. */
+  readonly written = new WeakMap<Generation, Manifest>();
   private uncommitted: string[] = [];
 
   constructor(
@@ -112,7 +114,9 @@ export class ProjectFolder {
 
     // The save has happened, and what follows can fail without undoing it.
     const summary = summaryOf(manifest);
-    await this.writeTwin({ ...generation, role: 'copy' }, bytes).catch(onError);
+    const copy: Generation = { ...generation, role: 'copy' };
+    this.written.set(generation, manifest).set(copy, manifest);
+    await this.writeTwin(copy, bytes).catch(onError);
     if (isFirst) await files.remove(this.path(UNFINISHED)).catch(onError);
     await writeSummary(this.context, summary).catch(onError);
     setListing(this.context, this.id, summary);

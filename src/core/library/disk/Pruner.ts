@@ -51,7 +51,8 @@ export class Pruner {
     if (this.pathsByGeneration.has(generation)) return;
     await this.context.pause();
     try {
-      const paths = filesOf(await this.folder.readManifest(generation)).map(({ path }) => path);
+      const manifest = this.folder.written.get(generation) ?? (await this.folder.readManifest(generation));
+      const paths = filesOf(manifest).map(({ path }) => path);
       this.pathsByGeneration.set(generation, paths);
     } catch (error) {
       // Storage that fails to answer says nothing of which files are needed, so pruning stops.

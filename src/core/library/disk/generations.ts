@@ -10,6 +10,7 @@ export interface Generation {
 }
 
 const HOUR = 60 * 60 * 1000;
+const DAY = 24 * HOUR;
 const RETENTION = { latest: 3, hours: 24, days: 30, kept: 30 } as const;
 
 export function generationName({ number, savedAt, words, role }: Generation): string {
@@ -40,11 +41,14 @@ function lastAndLongest(generations: readonly Generation[], period: number, coun
 /** The version history: those of `generations`, given the newest first, that pruning leaves. */
 export function retained(generations: readonly Generation[]): Generation[] {
   const saves = generations.filter(({ role }) => role === 'main');
+  const days = new Set(saves.map(({ savedAt }) => Math.floor(savedAt / DAY)));
   const chosen = new Set([
+    // The project as it was imported lasts as long as the versions of its first day.
+    ...saves.filter(({ number }) => number === 1 && days.size < RETENTION.days),
     ...generations.filter(({ number }) => number === generations[0].number),
     ...saves.slice(0, RETENTION.latest),
     ...lastAndLongest(saves, HOUR, RETENTION.hours),
-    ...lastAndLongest(saves, 24 * HOUR, RETENTION.days),
+    ...lastAndLongest(saves, DAY, RETENTION.days),
     ...generations.filter(({ role }) => role === 'kept').slice(0, RETENTION.kept),
   ]);
   return generations.filter((generation) => chosen.has(generation));

@@ -6,7 +6,7 @@ import type { Paragraph } from '../../model/paragraph';
 import { countWords } from '../../model/wordCount';
 import { paragraphHtml, parseParagraph } from './body';
 import type { Pause } from './hash';
-import { jsonBytes, parseJson, validated } from './json';
+import { joinJson, jsonBytes, parseJson, validated } from './json';
 import { commentSchema } from './modelSchemas';
 
 /** The part of a document that has a file of its own. */
@@ -15,16 +15,19 @@ export type DocumentText = Pick<Document, 'paragraphs' | 'comments'>;
 const commentsSchema = z.array(commentSchema);
 const fileSchema = z.object({ body: z.string(), comments: commentsSchema });
 
-const SLICE = 64;
+const SLICE = 128;
+
+/** A JSON string or array without its quotes or brackets. */
+const insideOf = (json: Uint8Array): Uint8Array => json.subarray(1, -1);
 
 async function mapInSlices<Item, Result>(
   items: readonly Item[],
   pause: Pause,
-  mapSlice: (slice: Item[]) => Result[],
+  mapSlice: (slice: Item[], start: number) => Result[],
 ): Promise<Result[]> {
   const results: Result[] = [];
   for (let start = 0; start < items.length; start += SLICE) {
-    results.push(...mapSlice(items.slice(start, start + SLICE)));
+    results.push(...mapSlice(items.slice(start, start + SLICE), start));
     await pause();
   }
   return results;
@@ -37,16 +40,20 @@ export async function serializeText(
   const ids = new Set(comments.map(({ id }) => id));
   const isDeleted = (id: string): boolean => !ids.has(id);
   let wordCount = 0;
-  const lines = await mapInSlices(paragraphs, pause, (slice) => {
+  const body = await mapInSlices(paragraphs, pause, (slice, start) => {
     wordCount += countWords(slice);
-    return slice.map((paragraph) => paragraphHtml(dropAnchors(paragraph, isDeleted)));
+    const lines = slice.map((paragraph) => paragraphHtml(dropAnchors(paragraph, isDeleted)));
+    return [insideOf(jsonBytes((start > 0 ? '\n' : '') + lines.join('\n')))];
   });
-  const anchored = validated(commentsSchema, comments).map((comment) => {
-    const anchor = anchorsOf(paragraphs).get(comment.id);
-    return { ...comment, anchorStart: anchor?.start ?? null, anchorEnd: anchor?.end ?? null };
+  const anchored = await mapInSlices(comments, pause, (slice, start) => {
+    const anchors = anchorsOf(paragraphs);
+    const stored = validated(commentsSchema, slice).map((comment) => {
+      const anchor = anchors.get(comment.id);
+      return { ...comment, anchorStart: anchor?.start ?? null, anchorEnd: anchor?.end ?? null };
+    });
+    return [start > 0 ? ',' : '', insideOf(jsonBytes(stored))];
   });
-  await pause();
-  return { bytes: jsonBytes({ body: lines.join('\n'), comments: anchored }), wordCount };
+  return { bytes: joinJson(['{"body":"', ...body, '","comments":[', ...anchored, ']}']), wordCount };
 }
 
 /** A paragraph that reads the same as one in `earlier` is that very paragraph, so that caches keyed on it hold. */

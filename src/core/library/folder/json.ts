@@ -1,9 +1,16 @@
+import { concatBytes } from '@noble/hashes/utils';
 import type { ZodType } from 'zod';
 
 import { UnreadableFile } from '../../formats/unreadable';
 
 export function jsonBytes(value: unknown): Uint8Array {
   return new TextEncoder().encode(JSON.stringify(value));
+}
+
+/** Joins pieces of a JSON file. Those that are already bytes can be cached, or made in slices. */
+export function joinJson(pieces: readonly (string | Uint8Array)[]): Uint8Array {
+  const encoder = new TextEncoder();
+  return concatBytes(...pieces.map((piece) => (typeof piece === 'string' ? encoder.encode(piece) : piece)));
 }
 
 export function parseJson(bytes: Uint8Array): unknown {

@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import { UnreadableFile } from '../../formats/unreadable';
 import { DOCUMENT_KINDS, type Document } from '../../model/document';
+import { memoizeByIdentity } from '../../model/memoize';
 import { LANGUAGES, PROJECT_KINDS, type ImageAsset, type Project } from '../../model/project';
-import { jsonBytes, parseJson, validated } from './json';
+import { joinJson, jsonBytes, parseJson, validated } from './json';
 import * as model from './modelSchemas';
 import { fileSafeId, schemaFor, timestamp, withSortedKeys } from './schemaFor';
 import type { VersionVector } from './version';
@@ -99,9 +100,22 @@ export const manifestSchema = schemaFor<Manifest>()({
 
 const newerFormat = z.object({ formatVersion: z.int().gt(FORMAT_VERSION) });
 
+/** Cards and sheets can be most of a manifest, and typing changes neither. */
+function cachedJson<Item>(item: z.ZodType<Item>): (items: readonly Item[]) => Uint8Array {
+  const list = z.array(item);
+  return memoizeByIdentity((items) => jsonBytes(validated(list, items)));
+}
+
+const cardsJson = cachedJson(model.cardSchema);
+const sheetsJson = cachedJson(model.storySheetSchema);
+
 /** Equal manifests give equal bytes. It throws rather than write what could not be read back. */
 export function serializeManifest(manifest: Manifest): Uint8Array {
-  return jsonBytes(validated(manifestSchema, manifest));
+  const { cards, sheets, ...rest } = manifest.project;
+  const small = validated(manifestSchema, { ...manifest, project: { ...rest, cards: [], sheets: [] } });
+  const { cards: _cards, sheets: _sheets, ...project } = small.project;
+  const opening = JSON.stringify({ ...small, project }).slice(0, -'}}'.length);
+  return joinJson([opening, ',"cards":', cardsJson(cards), ',"sheets":', sheetsJson(sheets), '}}']);
 }
 
 /** Throws `UnreadableFile`, as `damaged` or as `newer-format`. */

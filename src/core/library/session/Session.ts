@@ -53,7 +53,8 @@ export class Session {
     const after = this.changed(change);
     if (after === before) return;
     if (isLargeDeletion(before, after)) this.milestones.push(before);
-    this.project = after;
+    // Another device can send an open project to the trash, where new work would be purged with it.
+    this.project = after.deletedAt !== null && before.deletedAt !== null ? { ...after, deletedAt: null } : after;
     this.autosave.changed(isTyping);
     this.publish();
   }

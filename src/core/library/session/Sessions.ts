@@ -1,5 +1,5 @@
 import type { Context } from '../context';
-import { setListing, setOpenProject } from '../state';
+import { isSaveFailure, replaceNotices, setListing, setOpenProject } from '../state';
 import { ProjectUnavailable, reasonOf } from '../unavailable';
 import { openSession } from './openSession';
 import type { Session } from './Session';
@@ -101,6 +101,7 @@ export class Sessions {
     this.open.delete(id);
     open?.session.close();
     open?.unlock();
+    replaceNotices(this.context, id, isSaveFailure);
     setOpenProject(this.context, id, undefined);
   }
 
