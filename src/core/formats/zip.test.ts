@@ -1,10 +1,12 @@
 import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
 import { context, zipOf } from '@test/support/wordProcessing';
+import JSZip from 'jszip';
 
 import { openPackage, PACKAGE_LIMITS, packageFormat } from './package';
 import { openZip, writeZip } from './zip';
 
 const CENTRAL_ENTRY = 'PK\x01\x02';
+const LOCAL_SIZE_OFFSET = 22;
 const FIELDS = { flags: 8, checksum: 16, size: 24 };
 
 async function zipWith(field: keyof typeof FIELDS, value: number) {
@@ -28,7 +30,8 @@ test("Finder's litter is ignored, and case, slashes and the form of accents do n
 });
 
 test.each(['../a', 'b/../../a', '..\\a'])('a path that leaves the package is refused: %s', async (path) => {
-  await expect(openZip(await zipOf({ [path]: 'x' }))).rejects.toMatchObject({ reason: 'damaged' });
+  const bytes = await new JSZip().file(path, 'x').generateAsync({ type: 'uint8array' });
+  await expect(openZip(bytes)).rejects.toMatchObject({ reason: 'damaged' });
 });
 
 test.each([
@@ -63,6 +66,15 @@ test.each([
   ['content.xml', undefined],
 ])('%s tells the format', (path, format) => {
   expect(packageFormat(openPackage([entry(path)]))).toBe(format);
+});
+
+test('zipping pauses inside a long file, and still puts each size before its data', async () => {
+  const pause = jest.fn(async (_progress: number) => undefined);
+  const text = Array.from({ length: 100_000 }, (_, index) => index ** 2).join(' ');
+  const bytes = await writeZip([['a.txt', text]], { ...context(), pause });
+  expect(pause.mock.calls.filter(([progress]) => progress > 0.1 && progress < 0.9).length).toBeGreaterThan(5);
+  expect(new DataView(bytes.buffer, bytes.byteOffset).getUint32(LOCAL_SIZE_OFFSET, true)).toBe(text.length);
+  expect(latin1toString((await readFrom(bytes))!)).toBe(text);
 });
 
 test('zipping stops when its pause throws', async () => {

@@ -3,6 +3,7 @@ import JSZip from 'jszip';
 
 import type { WriteContext } from './format';
 import { checkEntryCount, openPackage, type Package } from './package';
+import { during } from './progress';
 import { UnreadableFile } from './unreadable';
 
 /** What jszip's entries have beyond their published type. An empty file has no size or checksum. */
@@ -67,9 +68,23 @@ export async function openZip(bytes: Uint8Array): Promise<Package> {
 const ALREADY_COMPRESSED = /\.(png|jpe?g)$/i;
 /** Without a JIT, the default level takes most of an export's time to save a tenth of its size. */
 const DEFLATE_LEVEL = 2;
+const COMPRESSING = 0.95;
+
+const compressionOf = (path: string): 'STORE' | 'DEFLATE' => (ALREADY_COMPRESSED.test(path) ? 'STORE' : 'DEFLATE');
+
+function generate(zip: JSZip, streamFiles: boolean, pause: WriteContext['pause']): Promise<Uint8Array> {
+  return new Promise((resolve, reject) => {
+    const stream = zip.generateInternalStream({ type: 'uint8array', streamFiles });
+    const breathe = ({ percent }: JSZip.JSZipMetadata): void => {
+      stream.pause();
+      pause(percent / 100).then(() => stream.resume(), reject);
+    };
+    stream.accumulate(breathe).then(resolve, reject);
+  });
+}
 
 /** Text is stored as UTF-8. `pause` gets the progress of the zipping alone. */
-export function writeZip(
+export async function writeZip(
   files: Iterable<readonly [path: string, content: string | Uint8Array]>,
   { env, pause }: WriteContext,
 ): Promise<Uint8Array> {
@@ -79,16 +94,13 @@ export function writeZip(
     zip.file(path, typeof content === 'string' ? encoder.encode(content) : content, {
       date: env.now(),
       createFolders: false,
-      compression: ALREADY_COMPRESSED.test(path) ? 'STORE' : 'DEFLATE',
+      compression: compressionOf(path),
       compressionOptions: { level: DEFLATE_LEVEL },
     });
   }
-  return new Promise((resolve, reject) => {
-    const stream = zip.generateInternalStream({ type: 'uint8array' });
-    const breathe = ({ percent }: JSZip.JSZipMetadata): void => {
-      stream.pause();
-      pause(percent / 100).then(() => stream.resume(), reject);
-    };
-    stream.accumulate(breathe).then(resolve, reject);
-  });
+  // jszip can pause inside a file only when it streams, which puts each size after its data, where not every program
+  // looks. So the streamed zip is copied, still compressed, into a plain one.
+  const streamed = await JSZip.loadAsync(await generate(zip, true, during(pause, 0, COMPRESSING)));
+  for (const entry of Object.values(streamed.files)) entry.options.compression = compressionOf(entry.name);
+  return generate(streamed, false, during(pause, COMPRESSING, 1));
 }
