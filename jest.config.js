@@ -1,4 +1,9 @@
+const escapeRegExp = require('lodash/escapeRegExp');
+
+const { CHARDET_MODULES } = require('./scripts/leanChardet');
+
 const moduleNameMapper = {
+  ...Object.fromEntries(Object.entries(CHARDET_MODULES).map(([name, file]) => [`^${escapeRegExp(name)}$`, file])),
   '\\.svg$': '<rootDir>/test/stubs/svg.js',
   '\\.css$': '<rootDir>/test/stubs/css.js',
   '^@/(.*)$': '<rootDir>/src/$1',

@@ -1,6 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
+const { CHARDET_MODULES } = require('./scripts/leanChardet');
+
 const config = getDefaultConfig(__dirname);
 const { resolver, transformer } = config;
 
@@ -9,10 +11,9 @@ transformer.babelTransformerPath = require.resolve('react-native-svg-transformer
 resolver.assetExts = resolver.assetExts.filter((extension) => extension !== 'svg');
 resolver.sourceExts.push('svg');
 
-// jschardet's default build needs Node's zlib. Its browser build needs nothing, and so serves phones too.
-resolver.resolveRequest = (context, name, platform) => {
-  const conditions = name === 'jschardet' ? { unstable_conditionNames: ['browser'] } : {};
-  return context.resolveRequest({ ...context, ...conditions }, name, platform);
-};
+resolver.resolveRequest = (context, name, platform) =>
+  Object.hasOwn(CHARDET_MODULES, name)
+    ? { type: 'sourceFile', filePath: CHARDET_MODULES[name] }
+    : context.resolveRequest(context, name, platform);
 
 module.exports = withNativeWind(config, { input: './src/theme/global.css', inlineRem: 16 });

@@ -15,13 +15,13 @@ export function loadScriptsOnDemand(): void {
   if (!list) return;
   const [shared, ...others] = list.content.split(' ');
   const load = metro.__loadBundleAsync;
-  // From the browser's cache, the rest of the app opens even once the network or the server has gone.
-  const cacheOthers = once(async () => {
-    for (const path of others) await (await fetch(path, { priority: 'low' })).blob();
+  // Once loaded, the other screens open at once, even if the network or the server has gone.
+  const loadOthers = once(async () => {
+    for (const path of others) await load(path);
   });
   metro.__loadBundleAsync = async (path) => {
     await load(shared);
     await load(path);
-    cacheOthers().catch(noop);
+    loadOthers().catch(noop);
   };
 }

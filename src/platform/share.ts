@@ -14,11 +14,23 @@ export const DESTINATIONS: readonly Destination[] = [
   ...(HAS_SHARED_FOLDER ? (['shared-folder'] as const) : []),
 ];
 
+function fill(file: File, bytes: Uint8Array): void {
+  try {
+    file.write(bytes);
+    // On a full disk Android takes what fits and reports nothing. Some cloud folders report no size at all.
+    const isShort = file.size < bytes.length && (file.size > 0 || file.uri.startsWith('file:'));
+    if (isShort) throw new Error('There is not enough room for the file');
+  } catch (error) {
+    file.delete();
+    throw error;
+  }
+}
+
 /** Puts a file where other apps may read it. They read it late, so it stays until the system clears the cache. */
 function stage(outgoing: OutgoingFile): string {
   const file = new File(Paths.cache, 'outgoing', fileNameOf(outgoing));
   file.create({ intermediates: true, overwrite: true });
-  file.write(outgoing.bytes);
+  fill(file, outgoing.bytes);
   return file.uri;
 }
 
@@ -29,13 +41,7 @@ function saveInto(folder: Directory, outgoing: OutgoingFile): Delivery {
     name = fileNameOf({ ...outgoing, stem: `${outgoing.stem} ${copy}` });
   }
   // Given a type that it knows, Android adds that type's extension to one that it does not.
-  const file = folder.createFile(name, 'application/octet-stream');
-  try {
-    file.write(outgoing.bytes);
-  } catch (error) {
-    file.delete();
-    throw error;
-  }
+  fill(folder.createFile(name, 'application/octet-stream'), outgoing.bytes);
   return 'saved';
 }
 

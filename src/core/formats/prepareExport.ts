@@ -69,11 +69,14 @@ export function exportedProject(project: Project, choice: ExportChoice = {}): Pr
   return anonymous ? anonymize(trimmed) : trimmed;
 }
 
+/** Only a manuscript's title block gives the count. */
+const bookWords = (project: Project): number => (project.kind === 'manuscript' ? countProjectWords(project) : 0);
+
 export function prepareExport({ project, images }: ProjectBundle, choice?: ExportChoice): PreparedExport {
-  return { project: exportedProject(project, choice), images, bookWordCount: countProjectWords(project) };
+  return { project: exportedProject(project, choice), images, bookWordCount: bookWords(project) };
 }
 
 /** Everything as it is, the trash included, for a backup or for another copy of Foolscap. */
 export function prepareWholeProject({ project, images }: ProjectBundle): PreparedExport {
-  return { project: refuseUnreadable(withoutConflicts(project)), images, bookWordCount: countProjectWords(project) };
+  return { project: refuseUnreadable(withoutConflicts(project)), images, bookWordCount: bookWords(project) };
 }

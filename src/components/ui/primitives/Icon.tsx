@@ -1,4 +1,4 @@
-import type { FC, ReactElement } from 'react';
+import { memo, type FC, type ReactElement } from 'react';
 import type { SvgProps } from 'react-native-svg';
 
 import type { ColorRole } from '@/theme/palette';
@@ -14,7 +14,12 @@ interface Props {
   strokeWidth?: number;
 }
 
-export function Icon({ glyph: Drawing, size = 22, color = 'soft', strokeWidth = 1.4 }: Props): ReactElement {
+export const Icon = memo(function Icon({
+  glyph: Drawing,
+  size = 22,
+  color = 'soft',
+  strokeWidth = 1.4,
+}: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <Drawing
@@ -27,4 +32,4 @@ export function Icon({ glyph: Drawing, size = 22, color = 'soft', strokeWidth = 
       style={{ flexShrink: 0 }}
     />
   );
-}
+});
