@@ -1,4 +1,4 @@
-import { createStore, get, promisifyRequest } from 'idb-keyval';
+import { createStore, promisifyRequest } from 'idb-keyval';
 
 import { StorageFull, type LibraryFiles } from '@/core/library/files';
 
@@ -30,6 +30,17 @@ function namesIn(files: IDBObjectStore, folder: string): Promise<string[]> {
   });
 }
 
+let opening: Promise<IDBObjectStore> | undefined;
+
+/** Reads that are asked for together share a transaction, which costs more than the reading of a small file. */
+async function read(path: string): Promise<Uint8Array | undefined> {
+  opening ??= withFiles('readonly', (files) => files).finally(() => (opening = undefined));
+  const request = (await opening).get(path);
+  // Otherwise one damaged file would abort the reading of the others.
+  request.addEventListener('error', (event) => event.preventDefault());
+  return promisifyRequest<Uint8Array | undefined>(request);
+}
+
 let isPersistenceRequested = false;
 
 /** Asked at the first write, when there is something to lose. Without it a browser may evict the library. */
@@ -41,7 +52,7 @@ function requestPersistence(): void {
 
 export const storageFiles: LibraryFiles = {
   list: (folder) => withFiles('readonly', (files) => namesIn(files, folder)),
-  read: (path) => get<Uint8Array>(path, withFiles),
+  read,
   async write(path, bytes) {
     requestPersistence();
     // A view would be stored with the whole of its buffer.

@@ -57,7 +57,7 @@ async function loadDocument(
   }
 }
 
-const READ_AHEAD = 16;
+const READ_AHEAD = 64;
 
 /** Documents and paragraphs that `earlier` already has keep their identity. */
 export async function loadContents(
