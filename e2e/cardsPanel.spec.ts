@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { plannedScript } from '@test/support/boards';
 
 import { cardNamed, cardTitles } from './support/corkboard';
+import { drag, finger, mouse } from './support/drag';
 import { expect, test } from './support/test';
 import { editor, openDocument } from './support/writing';
 
@@ -33,6 +34,11 @@ test('acceptance 5: Cards shows the cards beside or under the text @tablet', asy
   const card = (await cardNamed(page, 'Arrival').boundingBox())!;
   const line = (await editor(page).getByText('Rain.').boundingBox())!;
   expect(isMobile ? card.y - line.y - line.height : card.x - line.x - line.width).toBeGreaterThan(0);
+
+  await drag(await finger(page), cardNamed(page, 'Arrival'), cardNamed(page, 'Storm hits'));
+  await expect(cardTitles(page)).toHaveText(['Storm hits', 'Arrival']);
+  await drag(mouse(page), cardNamed(page, 'Storm hits'), cardNamed(page, 'Arrival'));
+  await expect(cardTitles(page)).toHaveText(['Arrival', 'Storm hits']);
 
   await expect(currentCard(page)).toContainText('Arrival');
   await cardNamed(page, 'Storm hits').click();

@@ -1,10 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/primitives/AppText';
 import { Button } from '@/components/ui/primitives/Button';
+import { ReorderableList } from '@/components/ui/reorder/ReorderableList';
 import type { IndexCard } from '@/core/model/card';
 
 import { CardFace } from './CardFace';
@@ -25,6 +26,8 @@ interface Props {
   hiddenHeight?: number;
 }
 
+const idOf = (card: IndexCard): string => card.id;
+
 /** The cards beside the text. It keeps the current one in view, and a tap on a linked one goes to its text. */
 export function PanelList(props: Props): ReactElement {
   const { cards, labelsOf, actions, currentId, touched, lacksCards, hiddenHeight = 0 } = props;
@@ -40,7 +43,7 @@ export function PanelList(props: Props): ReactElement {
     [actions],
   );
   const renderCard = useCallback(
-    ({ item }: { item: IndexCard }) => (
+    (item: IndexCard) => (
       <CardFace card={item} {...labelsOf(item)} actions={actions} isCurrent={item.id === currentId} onPress={open} />
     ),
     [labelsOf, actions, currentId, open],
@@ -48,15 +51,17 @@ export function PanelList(props: Props): ReactElement {
   const first = cards.findIndex(({ id }) => id === currentId);
 
   return (
-    <FlashList
+    <ReorderableList
       ref={list}
-      data={cards}
-      keyExtractor={(card) => card.id}
+      items={cards}
+      keyOf={idOf}
       renderItem={renderCard}
-      initialScrollIndex={first > 0 ? first : undefined}
-      contentContainerStyle={{ paddingHorizontal: 12, paddingBottom: hiddenHeight + 24 }}
-      keyboardShouldPersistTaps="handled"
-      ListEmptyComponent={
+      onMove={actions.move}
+      initialIndex={first > 0 ? first : undefined}
+      paddingHorizontal={12}
+      paddingBottom={24}
+      hiddenHeight={hiddenHeight}
+      empty={
         <View className="gap-3 px-1.5 pt-2">
           <AppText color="soft">{t('empty.panelHint')}</AppText>
           {lacksCards && <Button look="outlined" label={t(`fromText.${unit}`)} onPress={actions.addFromText} />}

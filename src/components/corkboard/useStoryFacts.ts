@@ -4,10 +4,9 @@ import { storyFacts, type StoryFacts } from '@/core/cards/storyFacts';
 import type { Project } from '@/core/model/project';
 import { paginateInSlices } from '@/core/pages/paginate';
 import { useLibrary } from '@/hooks/useLibrary';
+import { runInSlices } from '@/platform/runInSlices';
 
 import { useCurrentProject } from './useCurrentProject';
-
-const SLICE_MS = 8;
 
 /**
  * The pages and lengths of the cards, worked out in slices between frames. They follow a change to the cards at once,
@@ -21,21 +20,19 @@ export function useStoryFacts(isActive: boolean, textRestMs: number): StoryFacts
   useEffect(() => {
     if (!isActive) return undefined;
     let measured: Project | undefined;
-    let timer: ReturnType<typeof setTimeout> | undefined;
+    let stop: (() => void) | undefined;
 
-    const measure = (project: Project, slices: ReturnType<typeof paginateInSlices>): void => {
-      const deadline = Date.now() + SLICE_MS;
-      let slice = slices.next();
-      while (!slice.done && Date.now() < deadline) slice = slices.next();
-      if (!slice.done) timer = setTimeout(() => measure(project, slices));
-      else startTransition(() => setFacts(storyFacts(project, slice.value)));
-    };
+    function* measure(project: Project): Generator<unknown, void> {
+      const pagination = yield* paginateInSlices(project);
+      const latest = storyFacts(project, pagination);
+      startTransition(() => setFacts(latest));
+    }
     const follow = (): void => {
       const project = currentProject();
       if (!project || project === measured) return;
-      clearTimeout(timer);
+      stop?.();
       const wait = project.cards === measured?.cards ? textRestMs : 0;
-      timer = setTimeout(() => measure(project, paginateInSlices(project)), wait);
+      stop = runInSlices(measure(project), wait);
       measured = project;
     };
 
@@ -43,7 +40,7 @@ export function useStoryFacts(isActive: boolean, textRestMs: number): StoryFacts
     const unsubscribe = store.subscribe(follow);
     return () => {
       unsubscribe();
-      clearTimeout(timer);
+      stop?.();
     };
   }, [isActive, textRestMs, store, currentProject]);
 

@@ -11,6 +11,8 @@ import { TextField } from '../primitives/TextField';
 import { toggleState } from '../primitives/toggleState';
 import { Touchable } from '../primitives/Touchable';
 import { useOverlay } from '../sheets/Overlay';
+import { ShiftingCell } from './ShiftingCell';
+import { useReadingOrder } from './useReadingOrder';
 
 export interface Place {
   readonly label: string;
@@ -35,6 +37,8 @@ export function PlaceList({ places }: { places: readonly Place[] }): ReactElemen
     const numbered = places.filter(({ number }) => `${number}` === wanted && number !== undefined);
     return [...new Set([...numbered, ...places.filter(({ label }) => comparable(label).includes(wanted))])];
   }, [places, wanted]);
+  const [frame, setFrame] = useState<View | null>(null);
+  const onRecycled = useReadingOrder(frame, found);
   const firstShown = wanted === '' ? places.findIndex((place) => place.isCurrent) - ROWS_ABOVE_CURRENT : 0;
 
   const renderPlace = ({ item: { label, number, isCurrent, onChoose } }: { item: Place }): ReactElement => (
@@ -57,7 +61,7 @@ export function PlaceList({ places }: { places: readonly Place[] }): ReactElemen
   );
 
   return (
-    <View className="flex-1 gap-2 pb-3">
+    <View ref={setFrame} className="flex-1 gap-2 pb-3">
       {places.length > FEW && (
         <TextField
           className="px-6"
@@ -74,6 +78,8 @@ export function PlaceList({ places }: { places: readonly Place[] }): ReactElemen
         data={found}
         renderItem={renderPlace}
         initialScrollIndex={places.length > FEW && firstShown > 0 ? firstShown : undefined}
+        CellRendererComponent={ShiftingCell}
+        onCommitLayoutEffect={onRecycled}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <AppText color="soft" className="px-6 py-4">

@@ -42,6 +42,9 @@ interface Props<Item> {
   empty?: ReactElement;
   paddingHorizontal?: number;
   paddingBottom?: number;
+  /** How much of the list is below the screen, as in a sheet that is half open. */
+  hiddenHeight?: number;
+  initialIndex?: number;
   ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -52,7 +55,8 @@ const STAY_PUT = { disabled: true };
 /** A virtualised list or grid whose items are dragged by a long press, or at once with a mouse. */
 export function ReorderableList<Item>({ ref, ...props }: Props<Item>): ReactElement {
   const { items, keyOf, renderItem, onMove, groupOf = oneGroup, typeOf, header, footer, empty } = props;
-  const { columns = 1, paddingHorizontal = 0, paddingBottom = 0 } = props;
+  const { columns = 1, paddingHorizontal = 0, hiddenHeight = 0, initialIndex } = props;
+  const paddingBottom = (props.paddingBottom ?? 0) + hiddenHeight;
   const list = useRef<FlashListRef<Item>>(null);
   useImperativeHandle(ref, () => list.current!);
   const [frame, setFrame] = useState<View | null>(null);
@@ -61,7 +65,7 @@ export function ReorderableList<Item>({ ref, ...props }: Props<Item>): ReactElem
   const grip = useMemo(() => ({ finger, hold, lift }), [finger, hold, lift]);
 
   const session = useRef<DragSession>(undefined);
-  const current = { store, grip, items, columns, paddingHorizontal, paddingBottom, groupOf, onMove };
+  const current = { store, grip, items, columns, paddingHorizontal, paddingBottom, hiddenHeight, groupOf, onMove };
   const latest = useRef(current);
   useLayoutEffect(() => {
     latest.current = current;
@@ -88,6 +92,7 @@ export function ReorderableList<Item>({ ref, ...props }: Props<Item>): ReactElem
           <FlashList
             ref={list}
             data={items}
+            initialScrollIndex={initialIndex}
             numColumns={columns}
             keyExtractor={keyOf}
             getItemType={typeOf}

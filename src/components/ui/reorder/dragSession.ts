@@ -13,6 +13,7 @@ export interface DragSetting<Item> {
   readonly columns: number;
   readonly paddingHorizontal: number;
   readonly paddingBottom: number;
+  readonly hiddenHeight: number;
   groupOf(item: Item): string | null;
   onStep(): void;
   onMove(moved: Item, neighbour: Item): void;
@@ -51,7 +52,7 @@ export function startDrag<Item>(setting: DragSetting<Item>, start: Point): DragS
 
   function scrollAtEdge(finger: Point, elapsed: number): void {
     const { height } = list.getWindowSize();
-    const speed = edgeSpeed(finger.y, height);
+    const speed = edgeSpeed(finger.y, height - setting.hiddenHeight);
     // An item lifted near an edge stays put until the finger moves towards that edge.
     if (speed * (finger.y - start.y) <= 0) return;
     const contentHeight = list.getFirstItemOffset() + list.getChildContainerDimensions().height + setting.paddingBottom;

@@ -40,6 +40,7 @@ export function useDragGesture(
         });
 
     const byLongPress = dragging()
+      .withTestId('reorder')
       .activateAfterLongPress(LONG_PRESS_MS)
       .onTouchesDown(({ pointerType }, gesture) => {
         'worklet';

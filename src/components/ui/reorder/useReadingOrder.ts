@@ -10,9 +10,9 @@ import { CELL_TEST_ID } from './ShiftingCell';
 const REST_MS = 100;
 
 /** Restores the reading order when the items change. Call the result whenever the list recycles its cells. */
-export function useReadingOrder(frame: View | null, items: readonly unknown[], drag: DragStore): () => void {
+export function useReadingOrder(frame: View | null, items: readonly unknown[], drag?: DragStore): () => void {
   const restoreSoon = useMemo(
-    () => debounce(() => frame && !drag.getState() && restoreReadingOrder(frame, CELL_TEST_ID), REST_MS),
+    () => debounce(() => frame && !drag?.getState() && restoreReadingOrder(frame, CELL_TEST_ID), REST_MS),
     [frame, drag],
   );
   useEffect(() => {
