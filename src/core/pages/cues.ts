@@ -30,16 +30,18 @@ export function gainsContinued(
   const cue = paragraphAt(index)!;
   const { name, isVoiceOver } = cueOf(cue);
   if (!sheet.continuations.afterAction || name === '' || isVoiceOver) return false;
-  // The left column of dual dialogue does not come between the right one and what went before.
-  let isBesideNext = cue.dual === true;
+  // Both speakers of dual dialogue spoke last, and a cue's own partner does not come between.
+  let isPartner = cue.dual === true;
+  let isLeftColumn = false;
   for (let before = index - 1, paragraph; (paragraph = paragraphAt(before)); before--) {
     if (!isPrinted(paragraph)) continue;
     if (paragraph.style === 'scene-heading') return false;
     if (scriptRole(findStyle(sheet, paragraph.style)) !== 'cue') continue;
     const previous = cueOf(paragraph);
     if (previous.name === name) return !previous.isVoiceOver && !saysContinued(cue, sheet);
-    if (!isBesideNext && !paragraph.dual) return false;
-    isBesideNext = false;
+    if (!isPartner && (isLeftColumn || !paragraph.dual)) return false;
+    isLeftColumn = !isPartner;
+    isPartner = false;
   }
   return false;
 }

@@ -3,7 +3,7 @@ import { toBytes } from 'pdfkit/output';
 
 import type { FontFace } from './faces';
 import { isPauseDue } from './pace';
-import { facesOn, uncoveredCharacters, type Page, type PaintOptions } from './page';
+import { facesOn, uncoveredCharacters, type Page, type PaintOptions, type TextItem } from './page';
 import { PdfContent } from './pdfContent';
 import { embedFont, type PdfFont } from './pdfFont';
 import { UncoveredText } from './uncoveredText';
@@ -22,33 +22,39 @@ interface Canvas extends Pick<PaintOptions, 'images'> {
   readonly content: PdfContent;
 }
 
-/** pdfkit has turned the page so that y runs down, and so each text matrix turns its glyphs back. */
-function paintPage({ pdf, fonts, images, content }: Canvas, page: Page): void {
+function paintText({ fonts, content }: Canvas, item: TextItem, last: TextItem | undefined): void {
+  const font = fonts.get(item.face)!;
+  // pdfkit has turned the page so that y runs down, and this matrix turns the glyphs back.
+  if (!last) content.write('BT 1 0 0 -1 0 0 Tm\n');
+  if (item.face !== last?.face || item.sizePt !== last.sizePt)
+    content.write(`/${font.useOnPage()} ${number(item.sizePt)} Tf `);
+  if (item.tracking !== last?.tracking) content.write(`${item.tracking.toFixed(4)} Tc `);
+  const right = number(item.x) - number(last?.x ?? 0);
+  const up = number(last?.y ?? 0) - number(item.y);
+  content.write(`${number(right)} ${number(up)} Td(`);
+  content.writeGlyphs(item.drawing === 'reversed' ? [...item.text].reverse().join('') : item.text, font.glyphOf);
+  content.write(')Tj\n');
+}
+
+function paintPage(canvas: Canvas, page: Page): void {
+  const { pdf, images, content } = canvas;
   let color = BLACK;
-  let face: FontFace | undefined;
-  let sizePt = 0;
-  let tracking = 0;
+  let lastText: TextItem | undefined;
   for (const item of page.items) {
-    if (item.kind === 'image') {
+    if (lastText && item.kind !== 'text') content.write('ET\n');
+    if (item.kind !== 'image' && (item.color ?? BLACK) !== color)
+      content.write(fillColor((color = item.color ?? BLACK)));
+    if (item.kind === 'text') paintText(canvas, item, lastText);
+    else if (item.kind === 'box')
+      content.write(`${[item.x, item.y, item.width, item.height].map(number).join(' ')} re f\n`);
+    else if (images.has(item.imageId)) {
       const { imageId, x, y, width, height } = item;
-      const image = images.get(imageId);
       pdf.page.content.write(content.take());
-      if (image) pdf.image(image as PDFKit.Mixins.ImageSrc, x, y, { width, height });
-      continue;
+      pdf.image(images.get(imageId) as PDFKit.Mixins.ImageSrc, x, y, { width, height });
     }
-    if ((item.color ?? BLACK) !== color) content.write(fillColor((color = item.color ?? BLACK)));
-    if (item.kind === 'box') {
-      content.write(`${number(item.x)} ${number(item.y)} ${number(item.width)} ${number(item.height)} re f\n`);
-      continue;
-    }
-    const font = fonts.get(item.face)!;
-    if (item.face !== face || item.sizePt !== sizePt) content.write(`/${font.useOnPage()} ${number(item.sizePt)} Tf `);
-    if (item.tracking !== tracking) content.write(`${item.tracking.toFixed(4)} Tc `);
-    ({ face, sizePt, tracking } = item);
-    content.write(`BT 1 0 0 -1 ${number(item.x)} ${number(item.y)} Tm(`);
-    content.writeGlyphs(item.drawing === 'reversed' ? [...item.text].reverse().join('') : item.text, font.glyphOf);
-    content.write(')Tj ET\n');
+    lastText = item.kind === 'text' ? item : undefined;
   }
+  if (lastText) content.write('ET\n');
   pdf.page.content.write(content.take());
 }
 

@@ -57,16 +57,18 @@ const cachesOf = memoizeByIdentity((_sheet: StyleSheet) => new Map<string, Cache
 
 function cacheFor(project: PageSource, { kind }: Document): Cache {
   const sheet = styleSheetFor(project, { kind });
+  const { paper } = project.styleSheet.page;
   const { images } = project;
   const isManuscript = project.kind === 'manuscript' && kind === 'manuscript';
-  const key = isManuscript ? 'book' : kind;
+  const key = `${kind} ${isManuscript} ${paper}`;
   const kept = cachesOf(sheet).get(key);
   const known = kept?.typesetter.images;
   const isSame = (image: (typeof images)[number], index: number): boolean =>
     image.id === known![index].id && image.width === known![index].width && image.height === known![index].height;
   if (known === images || (known?.length === images.length && images.every(isSame))) return kept!;
   const cache: Cache = {
-    typesetter: createTypesetter({ sheet, kind, isManuscript, images }),
+    // Notes have a style sheet of their own, but go on the project's paper.
+    typesetter: createTypesetter({ sheet: { ...sheet, page: { ...sheet.page, paper } }, kind, isManuscript, images }),
     sections: new WeakMap(),
     pagesFrom: memoizeByIdentity((_paragraph: Paragraph) => new Map<number, KeptPage>()),
   };

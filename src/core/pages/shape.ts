@@ -1,19 +1,7 @@
-import type { FontKey, Run } from '../model/paragraph';
-import { faceOf, type FontFace } from './faces';
-import { FONT_HEIGHTS, SCRIPT_PITCH } from './geometry';
+import type { Run } from '../model/paragraph';
+import type { FontFace } from './faces';
 import { metricsOf } from './metrics';
-
-/** What a run looks like where its own marks say nothing. */
-export interface TextFormat {
-  readonly font: FontKey;
-  readonly sizePt: number;
-  readonly bold?: boolean;
-  readonly italic?: boolean;
-  readonly underline?: boolean;
-  readonly color?: string;
-  /** Set on a screenplay's grid: tracked in, and with lines as tall as the type size. */
-  readonly isScript?: boolean;
-}
+import { voiceOf, type Look, type TextFormat, type Voice } from './voice';
 
 /** A stretch of text that is measured and drawn in one way. */
 export interface Span {
@@ -28,15 +16,6 @@ export interface Span {
   readonly look: Look;
 }
 
-interface Look {
-  readonly sizePt: number;
-  readonly color: string | undefined;
-  readonly underline: boolean;
-  /** A single-spaced line, and its baseline from its top. */
-  readonly height: number;
-  readonly baseline: number;
-}
-
 export interface Shaped {
   readonly text: string;
   /** In order, and never empty. */
@@ -44,14 +23,6 @@ export interface Shaped {
   readonly isScript: boolean;
 }
 
-const FALLBACKS: Readonly<Record<FontKey, readonly FontKey[]>> = {
-  'courier-prime': ['courier-prime', 'cousine', 'tinos', 'arimo'],
-  cousine: ['cousine', 'courier-prime', 'tinos', 'arimo'],
-  tinos: ['tinos', 'arimo', 'cousine', 'courier-prime'],
-  arimo: ['arimo', 'tinos', 'cousine', 'courier-prime'],
-};
-
-const SCRIPT_BASELINE = 0.75;
 /** Anything but a line break and the characters that every face has. */
 const UNCOMMON = /[^\n -~\u00a0-\u00ac\u00ae-\u00ff\u0152\u0153\u2013\u2014\u2018\u2019\u201c\u201d\u2026]/;
 const INVISIBLE = /[\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
@@ -68,29 +39,18 @@ export function normalized(text: string): string {
     .replace(/\u3000/g, '\u2003');
 }
 
-function lookOf(run: Run, format: TextFormat): Look {
-  const sizePt = run.sizePt ?? format.sizePt;
-  const { line, descent } = FONT_HEIGHTS[run.font ?? format.font];
-  return {
-    sizePt,
-    color: run.color ?? format.color,
-    underline: run.underline ?? format.underline ?? false,
-    height: format.isScript ? sizePt : line * sizePt,
-    baseline: (format.isScript ? SCRIPT_BASELINE : line - descent) * sizePt,
-  };
-}
-
 /** In a fixed-pitch run every character fills whole cells, whichever face lends it. */
-function glyphSpan(start: number, end: number, face: FontFace, advance: number, cell: number, look: Look): Span {
+function glyphSpan(start: number, end: number, face: FontFace, advance: number, { cell, look }: Voice): Span {
   const step = cell && advance ? Math.max(1, Math.round(advance / cell)) * cell * look.sizePt : 0;
   return { start, end, kind: 'glyphs', face, step, tracking: step && step - advance * look.sizePt, look };
 }
 
 /** The span of one character, in the first face that has it. */
-function characterSpan(character: string, faces: FontFace[], cell: number, look: Look): Span {
+function characterSpan(character: string, voice: Voice): Span {
+  const { faces, look } = voice;
   const code = (character === '\n' ? ' ' : character).charCodeAt(0);
   const face = faces.find((each) => metricsOf(each).advances[code] !== undefined);
-  if (face && !HEBREW.test(character)) return glyphSpan(0, 1, face, metricsOf(face).advances[code]!, cell, look);
+  if (face && !HEBREW.test(character)) return glyphSpan(0, 1, face, metricsOf(face).advances[code]!, voice);
   const kind = face ? 'reversed' : character === '\t' ? 'tab' : INVISIBLE.test(character) ? 'hidden' : 'system';
   return { start: 0, end: 1, kind, face: face ?? faces[0], step: 0, tracking: 0, look };
 }
@@ -100,13 +60,13 @@ function isAlike(a: Span | undefined, b: Span): boolean {
 }
 
 /** The spans of a run that needs more than its own face. It starts at `offset` in its paragraph. */
-function mixedSpans(text: string, offset: number, faces: FontFace[], cell: number, look: Look): Span[] {
+function mixedSpans(text: string, offset: number, voice: Voice): Span[] {
   const spans: Span[] = [];
   const known = new Map<string, Span>();
   for (let index = 0; index < text.length; index++) {
     const character = text[index];
     let span = known.get(character);
-    if (!span) known.set(character, (span = characterSpan(character, faces, cell, look)));
+    if (!span) known.set(character, (span = characterSpan(character, voice)));
     // The spaces of a phrase stay inside its span, or its words could not be put in order.
     const between = BETWEEN_WORDS[span.kind];
     if (between && isAlike(spans[spans.length - 2], span)) {
@@ -125,22 +85,16 @@ export function shape(runs: readonly Run[], format: TextFormat): Shaped {
   const spans: Span[] = [];
   let text = '';
   for (const run of runs.length > 0 ? runs : [{ text: '' }]) {
-    const font = run.font ?? format.font;
-    const bold = run.bold ?? format.bold ?? false;
-    const italic = run.italic ?? format.italic ?? false;
-    const face = faceOf(font, bold, italic);
-    const { pitch } = metricsOf(face);
-    const cell = pitch && format.isScript ? SCRIPT_PITCH : pitch;
-    const look = lookOf(run, format);
+    const voice = voiceOf(run, format);
     if (UNCOMMON.test(run.text)) {
       const mixed = normalized(run.text);
-      const faces = FALLBACKS[font].map((each) => faceOf(each, bold, italic));
-      for (const span of mixedSpans(mixed, text.length, faces, cell, look)) spans.push(span);
+      for (const span of mixedSpans(mixed, text.length, voice)) spans.push(span);
       text += mixed;
     } else {
-      spans.push(glyphSpan(text.length, text.length + run.text.length, face, pitch, cell, look));
+      spans.push(glyphSpan(text.length, text.length + run.text.length, voice.faces[0], voice.pitch, voice));
       text += run.text;
     }
   }
-  return { text, spans, isScript: format.isScript ?? false };
+  // A copy sheds the spare room that `push` leaves, which every cached paragraph would otherwise keep.
+  return { text, spans: spans.slice(), isScript: format.isScript ?? false };
 }

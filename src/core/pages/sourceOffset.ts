@@ -1,24 +1,38 @@
-import { plainText, sliceRuns } from '../model/paragraph';
+import { memoizeByIdentity } from '../model/memoize';
+import { plainText, type Run } from '../model/paragraph';
+import { lastPassing } from './search';
 import { normalized } from './shape';
 import type { Block } from './typesetter';
 
-const letters = (text: string): number =>
-  normalized(text)
-    .toUpperCase()
-    .replace(/[\s()]/g, '').length;
+/** A character with its accents. Spaces and brackets are left out, since printing may add or drop them. */
+const LETTER = /[^\s()]\p{M}*/gu;
+
+/** Where each letter is. One that becomes two as a capital, like ß, is listed twice. */
+function letterOffsets(runs: readonly Run[]): number[] {
+  const offsets: number[] = [];
+  let start = 0;
+  for (const { text, omitted } of runs) {
+    for (const match of omitted ? [] : text.matchAll(LETTER)) {
+      for (let count = normalized(match[0].toUpperCase()).length; count > 0; count--) offsets.push(start + match.index);
+    }
+    start += text.length;
+  }
+  return offsets;
+}
+
+const translatorOf = memoizeByIdentity(({ paragraph, shaped }: Block): ((offset: number) => number) => {
+  const text = plainText(paragraph);
+  if (text === shaped.text) return (offset) => offset;
+  const printed = letterOffsets([{ text: shaped.text }]);
+  const typed = letterOffsets(paragraph.runs);
+  return (offset) => {
+    const lettersBefore = printed[0] < offset ? lastPassing(printed, (each) => each < offset) + 1 : 0;
+    const letter = typed[lettersBefore] ?? text.length;
+    return text[letter - 1] === '(' ? letter - 1 : letter;
+  };
+});
 
 /** Turns an offset into printed text, which may differ by capitals, brackets and omissions, into one as typed. */
-export function sourceOffset({ paragraph, shaped }: Block, printedOffset: number): number {
-  const typed = plainText(paragraph);
-  if (printedOffset === 0 || typed === shaped.text) return printedOffset;
-  const wanted = letters(shaped.text.slice(0, printedOffset));
-  let low = 0;
-  let high = typed.length;
-  while (low < high) {
-    const middle = (low + high + 1) >> 1;
-    const printed = sliceRuns(paragraph.runs, 0, middle).filter((run) => !run.omitted);
-    if (letters(plainText({ runs: printed })) <= wanted) low = middle;
-    else high = middle - 1;
-  }
-  return typed[low - 1] === '(' ? low - 1 : low;
+export function sourceOffset(block: Block, printedOffset: number): number {
+  return translatorOf(block)(printedOffset);
 }

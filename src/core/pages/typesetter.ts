@@ -6,7 +6,8 @@ import type { ImageAsset } from '../model/project';
 import { effectiveStyle, type ParagraphStyle, type StyleSheet } from '../model/styles';
 import { chapterOpening, frameOf, imageSize, POINTS_PER_INCH, proseLinePt, SCRIPT_LINE, type Frame } from './geometry';
 import { scriptRole, type Role } from './roles';
-import { shape, type Shaped, type TextFormat } from './shape';
+import { shape, type Shaped } from './shape';
+import type { TextFormat } from './voice';
 import { wrap, type Line, type Measure } from './wrap';
 
 /** A style in points, on one page size. */
@@ -99,7 +100,7 @@ export function createTypesetter(options: TypesetterOptions): Typesetter {
     const runs = printedRuns(paragraph, style.allCaps);
     const shaped = shape(mark ? withMark(runs, mark) : runs, setting);
     const asset = paragraph.imageId && images.find(({ id }) => id === paragraph.imageId);
-    if (!asset) return { paragraph, setting, shaped, lines: wrap(shaped, setting, 0, frame.height) };
+    if (!asset) return { paragraph, setting, shaped, lines: wrap(shaped, setting, 0, frame.height).slice() };
     const image = { imageId: asset.id, ...imageSize(asset, { width: setting.width, height: frame.height }) };
     const leading = Math.min(proseLinePt(style) * Math.max(0, style.lineSpacing - 1), frame.height / 10);
     const line = { start: 0, end: 0, next: 1, baseline: image.height, height: image.height + leading, hang: leading };

@@ -1,7 +1,8 @@
 import type { Alignment, Run } from '../model/paragraph';
 import { addLine, alignedOffset, widthOf } from './lineItems';
 import type { PageItem } from './page';
-import { shape, type TextFormat } from './shape';
+import { shape } from './shape';
+import type { TextFormat } from './voice';
 import { wrap } from './wrap';
 
 export interface TextBox extends TextFormat {
