@@ -1,16 +1,76 @@
-import { CORPUS, hasCorpus } from '@test/support/corpus';
-import { layOut, paintOptions } from '@test/support/pages';
-import { screenplay } from '@test/support/projects';
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { pathToFileURL } from 'node:url';
 
 import { parseFountain } from '@/core/formats/fountain/parse';
+import { writeFoolscap } from '@/core/formats/foolscap/write';
+import { readFile } from '@/core/formats/readFile';
+import { paintHtml } from '@/core/pages/paintHtml';
+import { CORPUS, hasCorpus } from '@test/support/corpus';
+import { testEnvironment } from '@test/support/environment';
+import { showcaseNovel, showcaseScript } from '@test/support/pageFixtures';
+import { layOut, noPause, paintOptions, textItems, textOn } from '@test/support/pages';
+import { readPdf } from '@test/support/pdf';
+import { screenplay } from '@test/support/projects';
 
+import { exportFile } from '../support/exporting';
+import { importFile } from '../support/importing';
 import { expectSamePrint } from '../support/painters';
-import { test } from '../support/test';
+import { expect } from '../support/test';
+import { test } from '../support/webKit';
+
+const context = { env: testEnvironment(), language: 'en', pause: noPause } as const;
+
+// An empty inline block stands on the baseline, just after the text.
+const MEASURE_TEXT = `return [...document.querySelectorAll('.sheet > [class]')].map((text) => {
+  const probe = text.appendChild(Object.assign(document.createElement('i'), { style: 'display:inline-block' }));
+  const [sheet, end] = [text.parentElement, probe].map((element) => element.getBoundingClientRect());
+  return [end.left - sheet.left, end.bottom - sheet.top].map((pixels) => pixels * 0.75);
+})`;
+
+test("WebKit, an iPhone's engine, ends each piece of the HTML painter's text within a point", async ({
+  webKit,
+}, info) => {
+  for (const [index, { project, images }] of [showcaseScript(), showcaseNovel()].entries()) {
+    const pages = await layOut(project);
+    const file = info.outputPath(`${index}.html`);
+    writeFileSync(file, await paintHtml(pages, paintOptions({ images })));
+    await webKit.open(pathToFileURL(file).href);
+    await webKit.waitFor(`document.fonts.status === 'loaded'`);
+    const ends: number[][] = await webKit.run(MEASURE_TEXT);
+    const misplaced = pages
+      .flatMap(textItems)
+      .filter(({ x, width, y }, at) => !(Math.abs(x + width - ends[at][0]) < 1 && Math.abs(y - ends[at][1]) < 1));
+    expect(misplaced).toEqual([]);
+  }
+});
+
+test("the browser's PDF holds a transparent image", async ({ page }) => {
+  const buffer = Buffer.from(await writeFoolscap({ ...showcaseNovel(), bookWordCount: 0 }, context));
+  await importFile(page, { name: 'novel.foolscap', buffer });
+  expect(readPdf((await exportFile(page)).bytes).pages.map(({ images }) => images)).toEqual([0, 0, 0, 1]);
+});
 
 if (hasCorpus) {
   test('both painters agree on every line of a feature script', async ({ page }) => {
     const script = screenplay(parseFountain(readFileSync(`${CORPUS}/fountain/big-fish.fountain`, 'utf8')));
     await expectSamePrint(page, await layOut(script), paintOptions());
   });
+
+  for (const [folder, name, font] of [
+    ['fountain', 'big-fish.fountain', 'CourierPrime-Regular'],
+    ['text', 'en-moby-dick.txt', 'Tinos-Regular'],
+  ]) {
+    test(`${name} imports, survives a reload and exports with every page's text`, async ({ page }) => {
+      const path = `${CORPUS}/${folder}/${name}`;
+      await importFile(page, path);
+      const pdf = readPdf((await exportFile(page)).bytes);
+      const { project } = await readFile(readFileSync(path), name, context);
+      const story = { ...project, documents: project.documents.filter(({ kind }) => kind !== 'note') };
+      const characters = (text: string) => [...text.replace(/\s/g, '')].sort().join('');
+      const expected = (await layOut(story)).map((sheet) => characters(textOn(sheet).join('')));
+      expect(pdf.pages.map(({ text }) => characters(text))).toEqual(expected);
+      expect(pdf.fonts).toContain(font);
+      expect(pdf.pages[0]).toMatchObject({ width: 612, height: 792 });
+    });
+  }
 }
