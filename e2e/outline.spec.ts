@@ -16,6 +16,7 @@ test('chapters are added, renamed, moved, deleted and restored', async ({ page }
   await answer(page, 'Title', ' ');
   await expect(page.getByRole('alert')).toHaveText('This cannot be blank.');
   await answer(page, 'Title', 'Ebb');
+  await expect(row(page, 'Ebb')).toBeInViewport();
 
   await actOn(page, 'Chapter 1', 'Rename');
   await answer(page, 'Name', 'Low Water');

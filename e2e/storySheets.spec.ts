@@ -58,7 +58,7 @@ test('a custom template is built and changed, and its sheet follows', async ({ p
   await button(page, 'Edit template').click();
   await actOn(page, 'Crew', 'Rename');
   await answer(page, 'Name', 'Hands');
-  await drag(mouse(page), page.getByText('Hands'), page.getByText('Long text'));
+  await drag(mouse(page), page.getByRole('main').getByText('Hands'), page.getByRole('main').getByText('Long text'));
   await expectRows(page, ['Hands', 'History']);
   await actOn(page, 'History', 'Delete');
   await expect(page.getByRole('dialog')).toContainText('1 sheet will lose what this field holds.');

@@ -37,7 +37,10 @@ export function EntryList({ rows, header, addedKey }: Props): ReactElement {
 
   const reveal = useEffectEvent((key: string | undefined, viewPosition: number) => {
     const index = rows.findIndex((row) => row.key === key);
-    if (index >= 0) void list.current?.scrollToIndex({ index, viewPosition });
+    if (index < 0 || !list.current) return;
+    // The first and the last of the visible rows may be only partly so.
+    const { startIndex, endIndex } = list.current.computeVisibleIndices();
+    if (index <= startIndex || index >= endIndex) void list.current.scrollToIndex({ index, viewPosition });
   });
   useEffect(() => reveal(addedKey, 0.5), [addedKey]);
   useEffect(() => {

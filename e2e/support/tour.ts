@@ -1,0 +1,87 @@
+import type { Page } from '@playwright/test';
+
+import type { Project } from '@/core/model/project';
+import type { en } from '@/i18n/locales/en';
+import type { Translation } from '@/i18n/translation';
+
+import { button, row } from './outline';
+import { seedProject } from './seedProject';
+import { chooseFromMenu, expect } from './test';
+import { editor, pressTool } from './writing';
+
+const SCRIPT_FILE = {
+  name: 'reef.fountain',
+  mimeType: 'text/plain',
+  buffer: Buffer.from('EXT. REEF - DAY\n\nRain.\n'),
+};
+
+/** Visits every screen of the app, and its main sheets and panels, and has each one inspected. */
+export async function tour(
+  page: Page,
+  project: Project,
+  strings: Translation<typeof en>,
+  inspect: (place: string) => Promise<void>,
+) {
+  const { common, cards, outline, sheets, writing } = strings;
+  const inProject = `/project/${project.id}`;
+  const [{ id: documentId }] = project.documents;
+  const [sheet] = project.sheets;
+  const fromMenu = (item: string) => chooseFromMenu(page, item, common.moreActions);
+
+  const visit = async (place: string, path: string, landmark = page.getByRole('heading').first()) => {
+    await page.goto(path);
+    await expect(landmark).toBeVisible();
+    await inspect(place);
+  };
+  const peek = async (place: string, opening: Promise<unknown>) => {
+    await opening;
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await inspect(place);
+    await page.keyboard.press('Escape');
+    await expect(page.getByRole('dialog')).toBeHidden();
+  };
+  const show = async (place: string, opening: Promise<unknown>, landmark: ReturnType<Page['locator']>) => {
+    await opening;
+    await expect(landmark.first()).toBeVisible();
+    await inspect(place);
+  };
+
+  await visit('empty library', '/');
+  await seedProject(page, project);
+  await visit('library', '/', page.getByTestId('project'));
+  for (const path of ['new', 'trash', 'settings', 'sync', 'nowhere', 'import']) await visit(path, `/${path}`);
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, strings.import.chooseFile).click();
+  await show('import preview', (await choosing).setFiles(SCRIPT_FILE), page.getByText('Rain.'));
+
+  await visit('outline', inProject);
+  await peek('outline menu', button(page, common.moreActions).click());
+  await peek('new scene', button(page, outline.new.scene).click());
+  await peek(
+    'move to',
+    chooseFromMenu(page, cards.move.title, common.actionsFor.replace('{{name}}', 'INT. CABIN - DAY')),
+  );
+  await show('corkboard', page.getByRole('tab', { name: common.tabs.cards }).click(), page.getByText('Storm hits'));
+  await peek('new card', button(page, cards.addCard).click());
+  await show(
+    'story sheets',
+    page.getByRole('tab', { name: common.tabs.sheets }).click(),
+    button(page, sheets.newTemplate),
+  );
+  await show('sheet', row(page, sheet.name).click(), button(page, sheets.editTemplate));
+  await show('template', button(page, sheets.editTemplate).click(), button(page, sheets.addField));
+  await peek('new field', button(page, sheets.addField).click());
+
+  await visit('editor', `${inProject}/write/${documentId}`, editor(page));
+  await peek('editor menu', button(page, common.moreActions).click());
+  await peek('format', pressTool(page, writing.format));
+  await peek('new comment', pressTool(page, writing.insertComment));
+  await show('comments', fromMenu(writing.comments), button(page, strings.comments.resolve));
+  await show('cards beside the text', button(page, writing.cards).click(), page.getByText('Storm hits'));
+  await show('find', fromMenu(writing.find.title), button(page, writing.find.close));
+
+  for (const path of ['deleted', 'details', 'styles', 'style/dialogue']) await visit(path, `${inProject}/${path}`);
+  await visit('header and footer', `${inProject}/running-text/${documentId}`);
+  await visit('history', `${inProject}/history/${documentId}`, page.getByText(strings.library.history.current));
+  await visit('export', `${inProject}/export`);
+}
