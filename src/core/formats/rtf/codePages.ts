@@ -3,12 +3,11 @@ import { latin1fromString } from '@exodus/bytes/single-byte.js';
 
 export const MAC_ROMAN = 10000;
 export const WINDOWS_LATIN = 1252;
-export const SYMBOLS = 42;
 
 /** A font's `\fcharset` as a code page. Charset 1 means the document's own, and so is absent. */
 export const CHARSET_CODE_PAGES: ReadonlyMap<number, number> = new Map([
   [0, WINDOWS_LATIN],
-  [2, SYMBOLS],
+  [2, WINDOWS_LATIN],
   [77, MAC_ROMAN],
   [78, 932],
   [79, 949],
