@@ -91,7 +91,7 @@ test('version history reads and restores, and mends a damaged chapter @tablet', 
   await expect(page.getByRole('alert').filter({ hasText: '“Chapter 1” cannot be read' })).toBeVisible();
   await press(page, 'Version history');
   await versions.first().click();
-  await expect(page.getByText('This version’s file is damaged.')).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText(/Here is what can still be read of it.*Wave 3 breaks/);
   await press(page, 'Close');
   await versions.filter({ hasText: /1 word$/ }).click();
   await press(page, 'Restore this version');

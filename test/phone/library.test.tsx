@@ -27,11 +27,7 @@ import NewProjectRoute from '../../app/new';
 import SettingsRoute from '../../app/settings';
 
 jest.mock('expo-file-system', () => require('@test/support/phoneFileSystem'));
-jest.mock('expo-crypto', () => ({
-  CryptoDigestAlgorithm: { SHA256: 'sha256' },
-  digest: async (name: string, bytes: Uint8Array) =>
-    Uint8Array.from(require('node:crypto').createHash(name).update(bytes).digest()).buffer,
-}));
+jest.mock('expo-crypto', () => require('@test/support/phoneCrypto'));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 
 const { files } = storageHost;

@@ -8,10 +8,9 @@ import { AppText } from '@/components/ui/primitives/AppText';
 import { Notice } from '@/components/ui/primitives/Notice';
 import { ClosingButton } from '@/components/ui/sheets/ClosingButton';
 import { Sheet } from '@/components/ui/sheets/Sheet';
-import type { DocumentVersion } from '@/core/library/library';
+import type { DocumentVersion, VersionText } from '@/core/library/library';
 import type { Document } from '@/core/model/document';
 import { styleSheetFor } from '@/core/model/documents';
-import type { Paragraph } from '@/core/model/paragraph';
 import { useLibrary } from '@/hooks/useLibrary';
 import { useProject } from '@/hooks/useProject';
 import { useProjectId } from '@/hooks/useProjectId';
@@ -31,31 +30,35 @@ export function VersionSheet({ document, version, onRestore, onClose }: Props): 
   const library = useLibrary();
   const projectId = useProjectId();
   const sheet = useProject((project) => styleSheetFor(project, document));
-  const [paragraphs, setParagraphs] = useState<readonly Paragraph[] | 'unreadable'>();
+  const [text, setText] = useState<VersionText | 'unreadable'>();
 
   useEffect(() => {
     library.readVersion(projectId, document.id, version.generation).then(
-      (text) => setParagraphs(text.paragraphs.filter(({ runs, imageId }) => runs.length > 0 || imageId)),
-      () => setParagraphs('unreadable'),
+      (read) =>
+        setText({ ...read, paragraphs: read.paragraphs.filter(({ runs, imageId }) => runs.length > 0 || imageId) }),
+      () => setText('unreadable'),
     );
   }, [library, projectId, document.id, version.generation]);
 
   return (
     <Sheet tall verbatim title={dateAndTime(version.savedAt, i18n)} onClose={onClose}>
-      {paragraphs === undefined && <Loading />}
-      {paragraphs === 'unreadable' && <Notice isError className="mx-6" message={t('history.unreadable')} />}
-      {typeof paragraphs === 'object' && (
+      {text === undefined && <Loading />}
+      {text === 'unreadable' && <Notice isError className="mx-6" message={t('history.unreadable')} />}
+      {typeof text === 'object' && (
         <>
+          {text.isSalvaged && <Notice isError className="mx-6 mb-2" message={t('history.salvaged')} />}
           <View className="flex-1">
             <FlashList
               tabIndex={0}
-              data={paragraphs}
+              data={text.paragraphs}
               renderItem={({ item }) => <VersionLine paragraph={item} sheet={sheet} />}
               contentContainerStyle={{ paddingHorizontal: 24, paddingBottom: 16 }}
               ListEmptyComponent={<AppText color="soft">{t('history.blank')}</AppText>}
             />
           </View>
-          {!version.isCurrent && <ClosingButton className="m-4" label={t('history.restore')} onClosed={onRestore} />}
+          {(document.unreadable || !version.isCurrent) && (
+            <ClosingButton className="m-4" label={t('history.restore')} onClosed={onRestore} />
+          )}
         </>
       )}
     </Sheet>

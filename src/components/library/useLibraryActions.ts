@@ -10,7 +10,7 @@ import { useLibrary } from '@/hooks/useLibrary';
 import { appEnvironment } from '@/platform/environment';
 
 /** What the library and the trash do to whole projects. Each reports its own failure. */
-export interface LibraryActions {
+interface LibraryActions {
   rename(project: ProjectSummary, title: string): void;
   duplicate(project: ProjectSummary): void;
   moveToTrash(project: ProjectSummary): void;

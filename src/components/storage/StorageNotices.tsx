@@ -28,8 +28,9 @@ export function StorageNotices(): ReactElement | null {
 
   return (
     <View
-      className="items-center bg-screen"
-      style={{ paddingTop: top + 8, paddingLeft: left + 12, paddingRight: right + 12 }}
+      className="z-10 items-center bg-screen"
+      // Each screen leaves room for the status bar, which this has already cleared.
+      style={{ paddingTop: top + 8, marginBottom: -top, paddingLeft: left + 12, paddingRight: right + 12 }}
     >
       <Notice
         isError

@@ -94,6 +94,37 @@ describe.each(Object.entries(HARMS))('a file that is %s', (_name, how) => {
   });
 });
 
+describe('the only version of a document', () => {
+  const LINES = ['Salt & “tar”.', 'Rope\tand\npitch\\.', 'Fog lifts at dawn.'];
+
+  async function salvaged(how: (text: string) => string) {
+    const comments = [{ id: 'c', text: 'Why?', quotation: '', resolved: false, createdAt: '2027-01-01' }];
+    const novel = manuscript([LINES]);
+    const { disk, id, documentId } = await libraryWith({ ...novel, documents: [{ ...novel.documents[0], comments }] });
+    harm(disk, /documents/, (bytes) => new TextEncoder().encode(how(new TextDecoder().decode(bytes))));
+    const library = await startLibrary(disk);
+    expect(await library.readVersion(id, documentId, 1)).toMatchObject({ isSalvaged: true });
+    await library.restoreVersion(id, documentId, 1);
+    const project = await reopened(disk, id);
+    return [textsOf(project)[0], project.documents[0].comments.length];
+  }
+
+  test('is restored as far as it goes when it is cut short', async () =>
+    expect(await salvaged((text) => text.slice(0, text.indexOf(' at dawn')))).toEqual([
+      `${LINES[0]}|${LINES[1]}|Fog lifts`,
+      0,
+    ]));
+
+  test('loses only the bytes that were hit', async () =>
+    expect(await salvaged((text) => text.replace('Rope', 'R\0\0e'))).toEqual([
+      LINES.join('|').replace('Rope', 'Re'),
+      1,
+    ]));
+
+  test('cannot be restored when nothing is left of it', () =>
+    expect(salvaged((text) => '\0'.repeat(text.length))).rejects.toMatchObject({ reason: 'damaged' }));
+});
+
 describe('when no file of the newest generation can be read', () => {
   test('the version before opens, and pruning and sync wait until the writer accepts it', async () => {
     const { disk, id, manifest } = await stored();

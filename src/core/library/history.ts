@@ -1,10 +1,12 @@
 import { changeDocument } from '../model/documents';
 import type { Context } from './context';
 import { retained } from './disk/generations';
-import { parseText, type DocumentText } from './folder/documentText';
-import { imageOf } from './folder/entries';
-import { documentFile, type ImageEntry } from './folder/manifest';
-import type { DocumentVersion } from './library';
+import type { ProjectFolder } from './disk/ProjectFolder';
+import { parseText } from './folder/documentText';
+import { imageOf, isIntact } from './folder/entries';
+import { documentFile, type DocumentEntry, type ImageEntry } from './folder/manifest';
+import { salvageText } from './folder/salvage';
+import type { DocumentVersion, VersionText } from './library';
 import { reportUnreadableDocuments } from './session/openSession';
 import type { Session } from './session/Session';
 
@@ -26,17 +28,23 @@ export async function listVersions(context: Context, session: Session, documentI
   return versions.map(({ hash: _hash, ...version }) => version);
 }
 
+async function readText(context: Context, folder: ProjectFolder, entry: DocumentEntry): Promise<VersionText> {
+  const bytes = (await context.files.read(folder.path(documentFile(entry).path))) ?? new Uint8Array();
+  const isSalvaged = !(await isIntact(bytes, entry, context));
+  return { ...(isSalvaged ? salvageText(bytes) : await parseText(bytes, context.pause)), isSalvaged };
+}
+
 export async function readVersion(
   context: Context,
   { folder }: Session,
   documentId: string,
   number: number,
-): Promise<{ text: DocumentText; images: readonly ImageEntry[] }> {
+): Promise<{ text: VersionText; images: readonly ImageEntry[] }> {
   for (const generation of folder.generations.filter((other) => other.number === number)) {
     const manifest = await folder.readManifest(generation).catch(context.onError);
     const entry = manifest?.project.documents.find(({ id }) => id === documentId);
     if (!manifest || !entry) continue;
-    const text = await parseText(await folder.read(documentFile(entry)), context.pause);
+    const text = await readText(context, folder, entry);
     const shown = new Set(text.paragraphs.map(({ imageId }) => imageId));
     return { text, images: manifest.project.images.filter(({ id }) => shown.has(id)) };
   }

@@ -63,6 +63,11 @@ export interface DocumentVersion {
   readonly isCurrent: boolean;
 }
 
+export interface VersionText extends DocumentText {
+  /** Its file is damaged, and this is what could still be read of it. */
+  readonly isSalvaged: boolean;
+}
+
 /** The one owner of stored projects. */
 export interface Library {
   readonly store: StoreApi<LibraryState>;
@@ -102,7 +107,7 @@ export interface Library {
   dismiss(notice: StorageNotice): void;
   /** A document's distinct stored texts, the latest first. */
   listVersions(projectId: string, documentId: string): Promise<DocumentVersion[]>;
-  readVersion(projectId: string, documentId: string, generation: number): Promise<DocumentText>;
+  readVersion(projectId: string, documentId: string, generation: number): Promise<VersionText>;
   /** The text that it replaces stays in the history. */
   restoreVersion(projectId: string, documentId: string, generation: number): Promise<void>;
 }

@@ -3,8 +3,8 @@ import kebabCase from 'lodash/kebabCase';
 import { UnreadableFile } from '../../formats/unreadable';
 import { ALIGNMENTS, FONT_KEYS, type Marks, type Paragraph } from '../../model/paragraph';
 
-// With the `u` flag a surrogate matches only when it stands alone, and UTF-8 cannot hold one that does.
-const RESERVED = /[&<>"\0-\b\n-\x1f\ud800-\udfff]/gu;
+// UTF-8 cannot hold half of a surrogate pair. Whole pairs match first, so that they can be left as they are.
+const RESERVED = /[\ud800-\udbff][\udc00-\udfff]|[&<>"\0-\b\n-\x1f\ud800-\udfff]/g;
 const ENTITIES: Readonly<Record<string, string | undefined>> = {
   '&': '&amp;',
   '<': '&lt;',
@@ -14,7 +14,9 @@ const ENTITIES: Readonly<Record<string, string | undefined>> = {
 const CHARACTERS: Readonly<Record<string, string>> = { amp: '&', lt: '<', gt: '>', quot: '"' };
 
 export function escapeText(text: string): string {
-  return text.replace(RESERVED, (character) => ENTITIES[character] ?? `&#${character.charCodeAt(0)};`);
+  return text.replace(RESERVED, (found) =>
+    found.length > 1 ? found : (ENTITIES[found] ?? `&#${found.charCodeAt(0)};`),
+  );
 }
 
 export function unescapeText(html: string): string {

@@ -1,7 +1,7 @@
 /** How many saves each device has contributed to a project, by device id. */
 export type VersionVector = Readonly<Record<string, number>>;
 
-export type VersionOrder = 'equal' | 'ahead' | 'behind' | 'concurrent';
+type VersionOrder = 'equal' | 'ahead' | 'behind' | 'concurrent';
 
 const hasMore = (a: VersionVector, b: VersionVector): boolean =>
   Object.keys(a).some((device) => a[device] > (b[device] ?? 0));

@@ -14,7 +14,7 @@ import { journalEntry } from './journalEntry';
 
 const NO_IMAGES: ProjectBundle['images'] = new Map();
 
-export interface CommitOptions {
+interface CommitOptions {
   readonly images?: ProjectBundle['images'];
   /** Keeps the project as it was in the history, however small the change. */
   readonly keepBefore?: boolean;

@@ -76,7 +76,7 @@ export async function loadContents(
   return { ...stored, documents, images: stored.images.map(imageOf) };
 }
 
-export interface ImageSources {
+interface ImageSources {
   /** The images that are already in the folder, by id. */
   readonly stored: ReadonlyMap<string, Fingerprint>;
   readonly added: ProjectBundle['images'];

@@ -60,7 +60,8 @@ export const libraryStrings = {
     recovered: 'The last save of “{{title}}” cannot be read',
     recoveredHint: 'This is the version of {{time}}. It does not sync until you accept it.',
     'unreadable-document': '“{{title}}” cannot be read',
-    'unreadable-documentHint': 'Its file is damaged and has been left as it is. An earlier version may be whole.',
+    'unreadable-documentHint':
+      'Its file is damaged and has been left as it is. Its history has earlier versions, and what can be read of this one.',
     accept: 'Accept this version',
   },
   crash: {
@@ -74,6 +75,7 @@ export const libraryStrings = {
     current: 'Current version',
     failed: 'The history cannot be read.',
     unreadable: 'This version’s file is damaged. Try another.',
+    salvaged: 'This version’s file is damaged. Here is what can still be read of it.',
     blank: 'This version has no text.',
     image: '[Image]',
     restore: 'Restore this version',

@@ -65,7 +65,7 @@ export const libraryStrings: Translation<typeof english> = {
     recoveredHint: 'Esta es la versión del {{time}}. No se sincroniza hasta que la aceptes.',
     'unreadable-document': 'No se puede leer «{{title}}»',
     'unreadable-documentHint':
-      'Su archivo está dañado y se ha dejado como está. Puede que una versión anterior esté intacta.',
+      'Su archivo está dañado y se ha dejado como está. El historial tiene lo que queda de él y las versiones anteriores.',
     accept: 'Aceptar esta versión',
   },
   crash: {
@@ -79,6 +79,7 @@ export const libraryStrings: Translation<typeof english> = {
     current: 'Versión actual',
     failed: 'No se puede leer el historial.',
     unreadable: 'El archivo de esta versión está dañado. Prueba con otra.',
+    salvaged: 'El archivo de esta versión está dañado. Esto es lo que aún se puede leer.',
     blank: 'Esta versión no tiene texto.',
     image: '[Imagen]',
     restore: 'Restaurar esta versión',

@@ -64,7 +64,7 @@ export const libraryStrings: Translation<typeof english> = {
     recoveredHint: 'Voici la version du {{time}}. Elle ne se synchronise qu’une fois acceptée.',
     'unreadable-document': '« {{title}} » est illisible',
     'unreadable-documentHint':
-      'Son fichier est endommagé et a été laissé tel quel. Une version antérieure est peut-être intacte.',
+      'Son fichier est endommagé et a été laissé tel quel. L’historique contient ce qui en reste et les versions antérieures.',
     accept: 'Accepter cette version',
   },
   crash: {
@@ -78,6 +78,7 @@ export const libraryStrings: Translation<typeof english> = {
     current: 'Version actuelle',
     failed: 'L’historique est illisible.',
     unreadable: 'Le fichier de cette version est endommagé. Essayez-en une autre.',
+    salvaged: 'Le fichier de cette version est endommagé. Voici ce qui en reste lisible.',
     blank: 'Cette version ne contient aucun texte.',
     image: '[Image]',
     restore: 'Restaurer cette version',
