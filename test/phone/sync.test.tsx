@@ -29,7 +29,7 @@ const mockKeychain = new Map<string, string>();
 const mockNetworkListeners = new Set<(state: object) => void>();
 const mockOpenAuthSession = jest.fn();
 
-jest.mock('expo-file-system', () => require('@test/support/sync/pickedFolderFake'));
+jest.mock('expo-file-system', () => jest.requireActual('@test/support/sync/pickedFolderFake'));
 jest.mock('@/platform/library', () => ({ appCodecTools: { pause: async () => undefined } }));
 jest.mock('expo-router', () => ({ useRouter: () => ({ navigate: jest.fn() }) }));
 jest.mock('expo-web-browser', () => ({
@@ -37,7 +37,7 @@ jest.mock('expo-web-browser', () => ({
   openAuthSessionAsync: (...session: unknown[]) => mockOpenAuthSession(...session),
 }));
 jest.mock('expo-crypto', () => {
-  const crypto = require('node:crypto');
+  const crypto = jest.requireActual('node:crypto');
   return {
     CryptoDigestAlgorithm: { SHA256: 'sha256' },
     CryptoEncoding: { BASE64: 'base64' },
@@ -75,7 +75,7 @@ describe.each(NAMINGS)('a folder named by %s', (naming) => {
     expect(phoneFolder.listings).toBeLessThan(5);
     await jest.isolateModulesAsync(async () => {
       jest.doMock('expo-file-system', () => mockFileSystem);
-      const other = require('@/platform/syncFolder').openFolder({ address: phoneFolder.rootUri });
+      const other = jest.requireActual('@/platform/syncFolder').openFolder({ address: phoneFolder.rootUri });
       expect(await other.list('p/documents')).toContainEqual(expect.objectContaining({ name: '49.json' }));
     });
     expect((await pickFolder()).name).toBe(naming === 'document id' ? '' : 'My Cloud');

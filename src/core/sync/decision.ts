@@ -3,7 +3,7 @@ import { compareVersions } from '../library/folder/version';
 import { editionText, isTombstone, outranks, standingOf, type Edition } from './edition';
 import { haveSameContent } from './items';
 
-export type Decision =
+type Decision =
   | { readonly action: 'keep-local'; readonly reason: 'in-step' | 'remote-is-older' }
   | { readonly action: 'take-remote'; readonly reason: 'new-here' | 'remote-descends' }
   /** One side goes on under both versions, and the other holds nothing that it lacks. */
@@ -16,7 +16,7 @@ export type Decision =
       readonly loser: Manifest;
     };
 
-export interface Circumstances {
+interface Circumstances {
   /** Other devices can see the local edition too, so they may be settling this very pair. */
   readonly localIsShared: boolean;
   /** Whether a side's content is still what both sides began from. */

@@ -1,30 +1,28 @@
 /** Why a connection or a sync stopped. Each has a message for the writer. */
-export const SYNC_PROBLEMS = [
-  'unreachable',
-  'stale',
-  'arriving',
-  'signed-out',
-  'access-lapsed',
-  'cancelled',
-  'bad-address',
-  'insecure',
-  'cors',
-  'redirected',
-  'not-webdav',
-  'no-revisions',
-  'overwrites',
-  'bad-issuer',
-  'sign-in-refused',
-  'popup-blocked',
-  'forbidden',
-  'full',
-  'too-large',
-  'server-error',
-  'damaged',
-  'newer-format',
-  'storage',
-] as const;
-export type SyncProblem = (typeof SYNC_PROBLEMS)[number];
+export type SyncProblem =
+  | 'unreachable'
+  | 'stale'
+  | 'arriving'
+  | 'signed-out'
+  | 'access-lapsed'
+  | 'cancelled'
+  | 'bad-address'
+  | 'insecure'
+  | 'cors'
+  | 'redirected'
+  | 'not-webdav'
+  | 'no-revisions'
+  | 'overwrites'
+  | 'bad-issuer'
+  | 'sign-in-refused'
+  | 'popup-blocked'
+  | 'forbidden'
+  | 'full'
+  | 'too-large'
+  | 'server-error'
+  | 'damaged'
+  | 'newer-format'
+  | 'storage';
 
 /** Its message never holds an address, a secret or the writer's text, so it is safe in a log. */
 export class SyncFailure extends Error {

@@ -3,8 +3,8 @@ import type { Manifest, StoredProject } from '../library/folder/manifest';
 import { memoizeByIdentity } from '../model/memoize';
 import { editionText } from './edition';
 
-export const ITEM_LISTS = ['documents', 'cards', 'sheets', 'sheetTemplates', 'images'] as const;
-export type ItemList = (typeof ITEM_LISTS)[number];
+const ITEM_LISTS = ['documents', 'cards', 'sheets', 'sheetTemplates', 'images'] as const;
+type ItemList = (typeof ITEM_LISTS)[number];
 
 /** A part of a project that two devices can change without touching the others. */
 export interface Item {

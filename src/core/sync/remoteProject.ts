@@ -5,7 +5,7 @@ import type { SyncContext } from './context';
 import { parseEdition, type Edition } from './edition';
 import { SyncFailure } from './failure';
 
-export interface RemoteManifest {
+interface RemoteManifest {
   readonly name: string;
   readonly rev: string;
   readonly edition: Edition;

@@ -20,7 +20,7 @@ export interface Outcome {
   readonly projects: Readonly<Record<string, SyncProblem | undefined>>;
 }
 
-export interface TargetStatus extends Outcome {
+interface TargetStatus extends Outcome {
   readonly isSyncing: boolean;
 }
 
@@ -31,7 +31,7 @@ export interface SyncState {
 }
 
 /** The part of AsyncStorage that sync uses. */
-export interface KeyValueStorage {
+interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
