@@ -63,6 +63,7 @@ CUT TO:
 The boat /*slowly*/heels.
 
 IRIS
+(singing)
 ~Haul away, haul away
 
 > FADE OUT.

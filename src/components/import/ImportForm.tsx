@@ -87,7 +87,7 @@ export function ImportForm({ bundle, into = NEW_PROJECT, onImported }: Props): R
           onSubmitEditing={submit}
         />
       )}
-      {failure && <Notice isError message={t('saveFailed')} detail={failure} />}
+      {failure && <Notice isError message={failure} />}
       <Button label={t(isSaving ? 'saving' : 'confirm')} disabled={isSaving} onPress={submit} />
     </>
   );

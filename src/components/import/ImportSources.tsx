@@ -29,8 +29,11 @@ export function ImportSources({ onPick }: { onPick: (files: IncomingFile[]) => v
       renderItem={({ item }) => <Row glyph={FileGlyph} label={item.name} onPress={() => onPick([item])} />}
       ListHeaderComponent={
         <View className="gap-4">
-          <ScreenTitle title={t('title')} detail={formats.join(' · ')} />
+          <ScreenTitle title={t('title')} />
           <AppText color="soft">{t('intro')}</AppText>
+          <AppText kind="detail" color="soft">
+            {formats.join(' · ')}
+          </AppText>
           <SourceButtons onPick={onPick} />
           <AppText color="muted">{t(Platform.OS === 'web' ? 'dropHint' : 'receiveHint')}</AppText>
           {HAS_SHARED_FOLDER && <SectionHeading title={t('sharedFolder')} />}

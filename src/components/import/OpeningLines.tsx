@@ -13,7 +13,7 @@ import { effectiveStyle } from '@/core/model/styles';
 import { TEXT_FONT_FILES } from '@/theme/textFonts';
 
 const SHOWN_PARAGRAPHS = 8;
-const SHOWN_CHARACTERS = 420;
+const SHOWN_CHARACTERS = 280;
 const TEXT_WIDTH_IN = 6;
 
 function opening(project: Project): Paragraph[] {

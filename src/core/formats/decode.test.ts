@@ -12,8 +12,6 @@ test.each([
   ['UTF-8 with a BOM', utf8(`\ufeff${TEXT}`)],
   ['UTF-16 LE with a BOM', littleEndian(`\ufeff${TEXT}`)],
   ['UTF-16 BE with a BOM', bigEndian(`\ufeff${TEXT}`)],
-  ['UTF-16 LE without one', littleEndian(TEXT)],
-  ['UTF-16 BE without one', bigEndian(TEXT)],
   ['Windows-1252', windows(TEXT)],
   ['CRLF', utf8(TEXT.replace(/\n/g, '\r\n'))],
   ['CR', utf8(TEXT.replace(/\n/g, '\r'))],
@@ -25,6 +23,11 @@ test.each([
 test('a first accent late in a long Windows file is read', async () => {
   const text = `${'Plain words. '.repeat(20_000)}Café.`;
   expect((await decodeText(Uint8Array.from(windows(text)))).slice(-5)).toBe('Café.');
+});
+
+test('a stray NUL does not turn a short text into UTF-16', async () => {
+  const text = 'Inés finds the wreck.\0\nIt is too late.\n';
+  expect(await decodeText(Uint8Array.from(utf8(text)))).toBe(text);
 });
 
 test('no bytes are no text', async () => {

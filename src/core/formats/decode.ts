@@ -1,8 +1,8 @@
 import { legacyHookDecode, TextDecoder as FullDecoder } from '@exodus/bytes/encoding-lite.js';
 
-const ENCODINGS = ['utf-8', 'windows-1252', 'utf-16-le', 'utf-16-be'];
+const ENCODINGS = ['utf-8', 'windows-1252'];
 
-/** jschardet asks the global decoder for Latin-1 and UTF-16, and the one on phones knows only UTF-8. */
+/** jschardet asks the global decoder for Latin-1, and the one on phones knows only UTF-8. */
 function completeGlobalDecoder(): void {
   try {
     new TextDecoder('latin1');
@@ -18,7 +18,7 @@ export async function decodeText(bytes: Uint8Array): Promise<string> {
   const { chardet } = await import('jschardet');
   // With the default `maxBytes`, an accent late in a long file is misread.
   const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: Math.max(bytes.length, 1) });
-  return legacyHookDecode(bytes, encoding?.replace('-16-', '-16') ?? 'utf-8')
+  return legacyHookDecode(bytes, encoding ?? 'utf-8')
     .replace(/\r\n?/g, '\n')
     .normalize('NFC');
 }

@@ -99,6 +99,7 @@ export class ScriptBuilder implements InlineSink {
 
   finish(): Paragraph[] {
     return this.drafts.map(({ style, attributes, runs }) => {
+      if (runs.length === 1 && !attributes && !runs[0].comments && !runs[0].omitted) return { style, runs };
       for (const run of runs) run.comments?.sort();
       return createParagraph(style, runs, attributes);
     });

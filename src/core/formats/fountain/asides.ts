@@ -58,7 +58,10 @@ export interface Line {
 const HAS_MARK = /[\x01\x02]/;
 const isPadding = (character: string): boolean => character <= ' ' || character.trim() === '';
 
+const EMPTY_LINE: Line = { raw: '', lead: '', text: '', trail: '' };
+
 export function toLine(raw: string): Line {
+  if (raw === '') return EMPTY_LINE;
   if (!HAS_MARK.test(raw)) return { raw, lead: '', text: raw.trim(), trail: '' };
   let start = 0;
   let end = raw.length;

@@ -1,4 +1,3 @@
-import { isPrinted } from '../../model/elements';
 import type { Paragraph } from '../../model/paragraph';
 import { splitAsides, toLine, type Line } from './asides';
 import { classify, classifyInSpeech, isGap, isPageBreak, type Element } from './classify';
@@ -6,8 +5,9 @@ import { ScriptBuilder, type NoteTaker } from './ScriptBuilder';
 import { HELD_LINE } from './syntax';
 
 const LINES_PER_SLICE = 4000;
+const PADDING_SAMPLE = 200;
 const SPEECH_STYLES: ReadonlySet<string> = new Set(['character', 'parenthetical', 'dialogue']);
-const printsOnPage = (style: string): boolean => isPrinted({ style, runs: [] });
+const printsOnPage = (style: string): boolean => style !== 'section' && style !== 'synopsis';
 
 /** Consecutive lines of action, of centred text or of dialogue are one paragraph. */
 function continues(element: Element, open: Element | undefined): boolean {
@@ -83,7 +83,7 @@ export function* parseLines(lines: readonly Line[], script: ScriptBuilder): Gene
 
 /** Spaces at a line's end mean something in Fountain, but not when a program has put them on every line. */
 function withoutPadding(lines: string[]): string[] {
-  const filled = lines.filter((line) => line !== '');
+  const filled = lines.slice(0, PADDING_SAMPLE).filter((line) => line !== '');
   const padded = filled.filter((line) => line.endsWith(' ') || line.endsWith('\t'));
   return padded.length > 1 && padded.length >= filled.length * 0.9 ? lines.map((line) => line.trimEnd()) : lines;
 }

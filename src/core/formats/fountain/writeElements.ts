@@ -21,8 +21,9 @@ function escapeEnd({ markup, bare }: MarkedLine, mark: string): string {
 export function heading(line: MarkedLine, { sceneNumber = '' }: Paragraph): string {
   const number = sceneNumber.replace(/[#\s\\*[]/g, '').slice(0, 20);
   const text = (number === '' && SCENE_NUMBER.test(line.bare) ? escapeEnd(line, '#') : line.markup).trimStart();
-  const force =
-    hasHeadingPrefix(line.markup.trimStart()) && hasHeadingPrefix(line.bare) ? '' : text[0] === '.' ? '. ' : '.';
+  // We read EXT./INT. as a heading, but other programs do not.
+  const isNatural = hasHeadingPrefix(text) && hasHeadingPrefix(line.bare) && !/^ext\.?\//i.test(text);
+  const force = isNatural ? '' : text[0] === '.' ? '. ' : '.';
   return force + text + (number && ` #${number}#`);
 }
 

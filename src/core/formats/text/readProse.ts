@@ -7,7 +7,7 @@ import { splitChapters } from './chapters';
 import { unwrap, wrapWidth } from './unwrap';
 
 const FRONT_PARAGRAPHS = 20;
-const ITALIC = /(^|[^\wÀ-ÿ])_([^\s_](?:[^_]*[^\s_])?)_(?![\wÀ-ÿ]+_)/g;
+const ITALIC = /(^|[^A-Za-zÀ-ÿ_])_([^\s_](?:[^_]*[^\s_])?)_(?![\wÀ-ÿ]+_)/g;
 
 function runsOf(text: string): Run[] {
   if (!text.includes('_')) return [{ text }];

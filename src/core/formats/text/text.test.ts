@@ -55,6 +55,11 @@ test('paragraphs that are a line each are left alone, even when they are of one 
   expect([linesOf(read), read.simplified]).toEqual([lines, []]);
 });
 
+test('poems under titles in capitals are no script', async () => {
+  const { project } = await prose('SALT', 'It stings.', '', 'TAR', 'It sticks.', '', 'ROPE', 'It holds.');
+  expect(project.kind).toBe('manuscript');
+});
+
 test('a list of contents stays in the front matter', async () => {
   const contents = ['Chapter 1. Salt', 'Chapter 2. Tar', 'Epilogue'];
   const book = ['Chapter 1. Salt', 'One.', 'Chapter 2. Tar', 'Two.', 'Epilogue', 'End.'];

@@ -71,5 +71,4 @@ export const importStrings = {
   confirm: 'Import',
   saving: 'Importing…',
   imported: '“{{title}}” was imported.',
-  saveFailed: 'The import could not be saved, and nothing was changed',
 } as const;
