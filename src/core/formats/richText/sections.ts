@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 
-import type { Comment, Document, RunningText } from '../../model/document';
+import type { Document, RunningText } from '../../model/document';
 import { living } from '../../model/lists';
 import type { Paragraph } from '../../model/paragraph';
 import { printedParagraphs, runsOn } from '../../model/printedFlow';
@@ -37,7 +37,6 @@ export interface WordLayout {
   /** The style for plain text comes first. */
   readonly styles: readonly WordStyle[];
   readonly sections: readonly Section[];
-  readonly comments: ReadonlyMap<string, Comment>;
 }
 
 /** Documents that run on from one another, under the first one's header. */
@@ -137,6 +136,5 @@ export function layOut(prepared: PreparedExport): WordLayout {
       ...opening.map(({ style }) => style),
     ],
     sections,
-    comments: new Map(project.documents.flatMap(({ comments }) => comments).map((comment) => [comment.id, comment])),
   };
 }

@@ -41,7 +41,7 @@ function pictureGroup({ asset, bytes, width, height }: Picture): string {
 }
 
 /** Wraps a run's RTF in the marks of its comments. */
-export type Annotator = (rtf: string, run: Run) => string;
+type Annotator = (rtf: string, run: Run) => string;
 
 /** Writes blocks as RTF, and then the tables that they refer to. */
 export class RtfComposer {

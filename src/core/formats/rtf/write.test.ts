@@ -28,17 +28,15 @@ test('a script reads back with its title page, elements and scene numbers', asyn
   expect(paragraphs[7]).toEqual(script.documents[0].paragraphs[7]);
 });
 
-test('comments that overlap and span paragraphs read back, and one that was deleted is left out', async () => {
-  const first = anchorComment(anchorComment(createParagraph('body', 'low tide now'), 'a', 0, 8), 'b', 4);
-  const book = manuscript([
-    [first, anchorComment(anchorComment(createParagraph('body', 'and then'), 'b', 0, 3), 'gone')],
-  ]);
-  const comments = [comment('a', 'Two\nlines {}'), comment('b', 'Sí')];
-  const bytes = await write(writeRtf, { ...book, documents: [{ ...book.documents[0], comments }] });
-  expect(commentsOf(await read(bytes))).toEqual([
-    ['low tide', 'Two\nlines {}'],
-    ['tide now and', 'Sí'],
-  ]);
+test('comments never leave in a file for submission', async () => {
+  const book = manuscript([[anchorComment(createParagraph('body', 'low tide now'), 'a', 0, 8)]]);
+  const bytes = await write(writeRtf, {
+    ...book,
+    documents: [{ ...book.documents[0], comments: [comment('a', 'Private')] }],
+  });
+  expect(latin1toString(bytes)).toContain('low tide');
+  expect(latin1toString(bytes)).not.toContain('Private');
+  expect(commentsOf(await read(bytes))).toEqual([]);
 });
 
 test('an anonymous file holds no name and no comment', async () => {

@@ -4,7 +4,6 @@ import type { PreparedExport, WriteContext } from '../format';
 import { isBlankLine } from '../richText/runningLines';
 import { layOut, type Section } from '../richText/sections';
 import { pageTwips, twips } from '../richText/wordStyles';
-import { wordAnnotator } from './annotations';
 import { escapeRtf } from './escape';
 import { RtfComposer } from './RtfComposer';
 
@@ -39,12 +38,14 @@ function sectionSettings(section: Section, previous: Section | undefined, compos
   );
 }
 
-/** A new RTF section begins only where the header or the page changes; other chapters just ask for a new page. */
+/**
+ * A file for submission, and so without its comments. A new RTF section begins only where the header or the page
+ * changes; other chapters just ask for a new page.
+ */
 export async function writeRtf(prepared: PreparedExport, { pause }: WriteContext): Promise<Uint8Array> {
-  const { styles, sections, comments } = layOut(prepared);
+  const { styles, sections } = layOut(prepared);
   const composer = new RtfComposer(styles);
   const blocks = sections.flatMap((section) => section.blocks);
-  const annotate = wordAnnotator(blocks, comments);
   const body = [documentSettings(prepared.project, sections[0].design.frame)];
   let done = 0;
   for (const [index, section] of sections.entries()) {
@@ -52,7 +53,7 @@ export async function writeRtf(prepared: PreparedExport, { pause }: WriteContext
     const continues = section.design === previous?.design && !section.isPageOne;
     if (!continues) body.push(sectionSettings(section, previous, composer));
     for (const [place, block] of section.blocks.entries()) {
-      body.push(composer.paragraph(continues && place === 0 ? { ...block, startsPage: true } : block, annotate));
+      body.push(composer.paragraph(continues && place === 0 ? { ...block, startsPage: true } : block));
       if (++done % PARAGRAPHS_PER_PAUSE === 0) await pause(done / blocks.length);
     }
   }
