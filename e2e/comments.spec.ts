@@ -55,7 +55,7 @@ test('an anchor follows its words through edits, undo and a restart', async ({ p
   await page.keyboard.type('neap');
   await button(page, 'Undo').and(page.getByRole('status').getByRole('button')).click();
   await card(page, 'Which tide?').getByText('tide ran low').click();
-  await expect.poll(() => page.evaluate(() => getSelection()!.toString())).toBe('tide ran low');
+  await expect(editor(page).locator('[data-selected]')).toHaveText('tide ran low');
 });
 
 test('the project’s comments are edited and reached from another chapter', async ({ page }) => {

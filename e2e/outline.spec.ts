@@ -78,6 +78,9 @@ test('a quick note is one tap away, titles itself, and goes if it is left blank'
     await page.keyboard.type(text);
   };
   await page.goto('/');
+  await jot('');
+  await goBack(page);
+  await expect(page.getByText('A blank page')).toBeVisible();
   await jot('Buy rope');
   await jot('And tar');
   await goBack(page);

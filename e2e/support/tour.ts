@@ -84,4 +84,6 @@ export async function tour(
   await visit('header and footer', `${inProject}/running-text/${documentId}`);
   await visit('history', `${inProject}/history/${documentId}`, page.getByText(strings.library.history.current));
   await visit('export', `${inProject}/export`);
+  const { preview } = strings.export;
+  await show('preview', row(page, preview.title).click(), button(page, preview.zoomIn));
 }

@@ -1,6 +1,6 @@
-import { openSettings } from 'expo-linking';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 
 import { storageProblem } from '@/components/storage/storageProblem';
 import { showToast } from '@/components/ui/layout/toasts';
@@ -21,7 +21,10 @@ export function usePickImage(): () => Promise<ImageAsset | undefined> {
   return useCallback(async () => {
     const picked = await pickImage().catch(() => 'unreadable' as const);
     if (picked === 'denied') {
-      showToast({ message: t('image.denied'), action: { label: t('image.openSettings'), onPress: openSettings } });
+      showToast({
+        message: t('image.denied'),
+        action: { label: t('image.openSettings'), onPress: () => void Linking.openSettings() },
+      });
     }
     if (picked === 'unreadable') showToast({ message: t('image.unreadable') });
     if (typeof picked === 'string') return undefined;

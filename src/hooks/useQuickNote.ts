@@ -12,6 +12,7 @@ import type { Project } from '@/core/model/project';
 import { appEnvironment } from '@/platform/environment';
 import { settingsStore } from '@/platform/settings';
 
+import { provisionalProjectIds } from './provisionalProjects';
 import { useLanguage } from './useLanguage';
 import { useLibrary } from './useLibrary';
 
@@ -24,6 +25,7 @@ async function latestProject(library: Library, fallback: Pick<Project, 'title' |
     author: settingsStore.getState().authorName,
   });
   await library.add({ project, images: new Map() });
+  provisionalProjectIds.add(project.id);
   return project;
 }
 

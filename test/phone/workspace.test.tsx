@@ -1,5 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import * as Linking from 'expo-linking';
+import { Linking } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ScreenStack } from '@/components/ui/layout/ScreenStack';
@@ -46,7 +46,6 @@ jest.mock('expo-image-manipulator', () => {
   };
   return { SaveFormat: { PNG: 'png', JPEG: 'jpeg' }, ImageManipulator: { manipulate } };
 });
-jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openSettings: jest.fn() }));
 
 beforeEach(() => Object.assign(mockPhotos, { granted: true, asset: undefined, bytesOf: () => 3 }));
 
@@ -100,11 +99,12 @@ const press = (name: string) => act(async () => fireEvent.press(screen.getByRole
 
 test('denied photos are explained, with a link to Settings; allowed, the image is stored', async () => {
   const project = await show('/sheet/iris');
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   mockPhotos.granted = false;
   await press('Choose image');
   expect(screen.getByText('Foolscap is not allowed to open your photos.')).toBeTruthy();
   await press('Open Settings');
-  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(openSettings).toHaveBeenCalled();
 
   mockPhotos.granted = true;
   await press('Choose image');

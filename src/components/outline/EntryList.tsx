@@ -64,7 +64,7 @@ export function EntryList({ rows, header, addedKey }: Props): ReactElement {
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView automaticOffset behavior="padding" style={{ flex: 1 }}>
       <ReorderableList
         ref={list}
         items={rows}
