@@ -18,6 +18,7 @@ const journal: Journal = {
 
 /** A lock that was just let go, here or by the page that a reload replaced, takes a moment to be free. */
 const LOCK_PATIENCE_MS = 400;
+const JOURNAL_LAG_MS = 200;
 
 function browserTabs(): Tabs {
   const channel = new BroadcastChannel('foolscap.library');
@@ -33,7 +34,9 @@ function browserTabs(): Tabs {
           .catch(() => navigator.locks.request(lockName(id), { ifAvailable: true }, (lock) => lock && hold()))
           .finally(() => resolve(undefined));
       }),
-    whenUnlocked: async (id) => void (await navigator.locks.request(lockName(id), () => undefined)),
+    // The other tab may have closed, and its journal takes a moment to reach this one.
+    whenUnlocked: async (id) =>
+      void (await navigator.locks.request(lockName(id), () => new Promise((done) => setTimeout(done, JOURNAL_LAG_MS)))),
     announce: (id) => channel.postMessage(id),
     onAnnouncement: (listener) => channel.addEventListener('message', ({ data }) => listener(String(data))),
   };
@@ -54,7 +57,7 @@ export const storageHost: Omit<LibraryHost, 'env'> = {
   journal,
   defer,
   // Web Locks exist only over HTTPS and on loopback.
-  tabs: window.isSecureContext ? browserTabs() : undefined,
+  tabs: 'locks' in navigator ? browserTabs() : undefined,
 };
 
 /** Saves whenever the page is hidden or closed, and asks before closing while saves are failing. */

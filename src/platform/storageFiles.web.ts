@@ -45,9 +45,10 @@ let isPersistenceRequested = false;
 
 /** Asked at the first write, when there is something to lose. Without it a browser may evict the library. */
 function requestPersistence(): void {
-  if (isPersistenceRequested || !window.isSecureContext) return;
+  if (isPersistenceRequested) return;
   isPersistenceRequested = true;
-  void navigator.storage.persist();
+  // Some WebKit builds have no storage manager, and no browser has one over plain HTTP.
+  void navigator.storage?.persist?.();
 }
 
 export const storageFiles: LibraryFiles = {
