@@ -26,8 +26,8 @@ import LibraryRoute from '../../app/index';
 import NewProjectRoute from '../../app/new';
 import SettingsRoute from '../../app/settings';
 
-jest.mock('expo-file-system', () => require('@test/support/phoneFileSystem'));
-jest.mock('expo-crypto', () => require('@test/support/phoneCrypto'));
+jest.mock('expo-file-system', () => jest.requireActual('@test/support/phoneFileSystem'));
+jest.mock('expo-crypto', () => jest.requireActual('@test/support/phoneCrypto'));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 
 const { files } = storageHost;
