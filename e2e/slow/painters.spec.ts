@@ -3,7 +3,8 @@ import { pathToFileURL } from 'node:url';
 
 import { parseFountain } from '@/core/formats/fountain/parse';
 import { writeFoolscap } from '@/core/formats/foolscap/write';
-import { readFile } from '@/core/formats/readFile';
+import { readFountain } from '@/core/formats/fountain/read';
+import { readText } from '@/core/formats/text/read';
 import { paintHtml } from '@/core/pages/paintHtml';
 import { CORPUS, hasCorpus } from '@test/support/corpus';
 import { testEnvironment } from '@test/support/environment';
@@ -18,13 +19,15 @@ import { expectSamePrint } from '../support/painters';
 import { expect } from '../support/test';
 import { test } from '../support/webKit';
 
-const context = { env: testEnvironment(), language: 'en', pause: noPause } as const;
+const context = { env: testEnvironment(), language: 'en', fallbackTitle: 'Untitled', pause: noPause } as const;
 
+// WebKitGTK rounds each glyph's advance to a whole pixel, so the page is measured much enlarged.
 // An empty inline block stands on the baseline, just after the text.
-const MEASURE_TEXT = `return [...document.querySelectorAll('.sheet > [class]')].map((text) => {
+const MEASURE_TEXT = `document.body.style.zoom = 50;
+return [...document.querySelectorAll('.sheet > [class]')].map((text) => {
   const probe = text.appendChild(Object.assign(document.createElement('i'), { style: 'display:inline-block' }));
   const [sheet, end] = [text.parentElement, probe].map((element) => element.getBoundingClientRect());
-  return [end.left - sheet.left, end.bottom - sheet.top].map((pixels) => pixels * 0.75);
+  return [end.left - sheet.left, end.bottom - sheet.top].map((pixels) => (pixels * 612) / sheet.width);
 })`;
 
 test("WebKit, an iPhone's engine, ends each piece of the HTML painter's text within a point", async ({
@@ -39,7 +42,8 @@ test("WebKit, an iPhone's engine, ends each piece of the HTML painter's text wit
     const ends: number[][] = await webKit.run(MEASURE_TEXT);
     const misplaced = pages
       .flatMap(textItems)
-      .filter(({ x, width, y }, at) => !(Math.abs(x + width - ends[at][0]) < 1 && Math.abs(y - ends[at][1]) < 1));
+      .map(({ text, x, width, y }, at) => ({ text, across: ends[at][0] - x - width, down: ends[at][1] - y }))
+      .filter(({ across, down }) => !(Math.abs(across) < 1 && Math.abs(down) < 1));
     expect(misplaced).toEqual([]);
   }
 });
@@ -56,15 +60,16 @@ if (hasCorpus) {
     await expectSamePrint(page, await layOut(script), paintOptions());
   });
 
-  for (const [folder, name, font] of [
-    ['fountain', 'big-fish.fountain', 'CourierPrime-Regular'],
-    ['text', 'en-moby-dick.txt', 'Tinos-Regular'],
-  ]) {
+  for (const [folder, name, font, read] of [
+    ['fountain', 'big-fish.fountain', 'CourierPrime-Regular', readFountain],
+    ['text', 'en-moby-dick.txt', 'Tinos-Regular', readText],
+  ] as const) {
     test(`${name} imports, survives a reload and exports with every page's text`, async ({ page }) => {
       const path = `${CORPUS}/${folder}/${name}`;
       await importFile(page, path);
       const pdf = readPdf((await exportFile(page)).bytes);
-      const { project } = await readFile(readFileSync(path), name, context);
+      const source = new TextDecoder().decode(readFileSync(path)).replaceAll('\r\n', '\n');
+      const { project } = await read(source, context);
       const story = { ...project, documents: project.documents.filter(({ kind }) => kind !== 'note') };
       const characters = (text: string) => [...text.replace(/\s/g, '')].sort().join('');
       const expected = (await layOut(story)).map((sheet) => characters(textOn(sheet).join('')));

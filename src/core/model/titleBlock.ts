@@ -28,7 +28,7 @@ export function titlePlacement(project: TitleSource): 'none' | 'own-page' | 'fir
   return project.exportOptions.titlePage ? 'own-page' : 'none';
 }
 
-export function roundedWordCount(words: number): number {
+function roundedWordCount(words: number): number {
   const step = words >= 40_000 ? 1000 : words >= 17_500 ? 500 : 100;
   return Math.max(Math.round(words / step), Math.sign(words)) * step;
 }
