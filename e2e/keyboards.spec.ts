@@ -35,6 +35,10 @@ test.describe('on Android', () => {
     await expectLines(page, ['character: ']);
     await expect(editor(page)).toBeFocused();
 
+    await keyboard.send('Input.insertText', { text: '\t' });
+    await expectLines(page, ['parenthetical: ']);
+    await page.keyboard.press('Shift+Tab');
+
     await compose(keyboard, 'i', 'in', 'ine', 'ines', 'ine', 'inez');
     await expect(editor(page).locator('p')).toHaveText('INEZ', { useInnerText: true });
     await keyboard.send('Input.insertText', { text: 'inez' });

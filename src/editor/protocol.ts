@@ -61,7 +61,7 @@ export interface Selected extends TextRange {
 
 /** Something drawn over the text, and never part of it. */
 export interface Annotation extends Place {
-  readonly kind: 'page' | 'match' | 'current-match' | 'continued' | 'left-column' | 'right-column';
+  readonly kind: 'page' | 'match' | 'current-match' | 'overhang' | 'continued' | 'left-column' | 'right-column';
   readonly label?: string;
 }
 

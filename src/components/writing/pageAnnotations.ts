@@ -1,8 +1,12 @@
 import type { Document } from '@/core/model/document';
+import { memoizeByIdentity } from '@/core/model/memoize';
 import { findStyle, type StyleSheet } from '@/core/model/styles';
 import { gainsContinued } from '@/core/pages/cues';
+import { SCRIPT_PITCH, scriptLineRoom } from '@/core/pages/geometry';
 import type { Pagination } from '@/core/pages/paginate';
 import { isSpoken, scriptRole } from '@/core/pages/roles';
+import { sourceOffset } from '@/core/pages/sourceOffset';
+import { createTypesetter } from '@/core/pages/typesetter';
 import type { Annotation } from '@/editor/protocol';
 
 const PARAGRAPHS_PER_SLICE = 200;
@@ -32,6 +36,28 @@ function* speechAnnotations(sheet: StyleSheet, { paragraphs }: Document): Genera
   return annotations;
 }
 
+const scriptTypesetter = memoizeByIdentity((sheet: StyleSheet) =>
+  createTypesetter({ sheet, kind: 'screenplay', isManuscript: false, images: [] }),
+);
+
+/** The hyphens that print past the margin, which a browser would take to the next line with their word. */
+function* overhangingHyphens(sheet: StyleSheet, { paragraphs }: Document): Generator<void, Annotation[]> {
+  const annotations: Annotation[] = [];
+  for (let paragraph = 0; paragraph < paragraphs.length; paragraph++) {
+    if (paragraph % PARAGRAPHS_PER_SLICE === 0) yield;
+    if (!paragraphs[paragraph].runs.some((run) => run.text.includes('-'))) continue;
+    const block = scriptTypesetter(sheet).blockOf(paragraphs[paragraph]);
+    const { text } = block.shaped;
+    for (const { start, end } of block.lines) {
+      const isOverfull = (end - start) * SCRIPT_PITCH * block.setting.sizePt > scriptLineRoom(block.setting.width);
+      if (text[end - 1] === '-' && isOverfull) {
+        annotations.push({ kind: 'overhang', paragraph, offset: sourceOffset(block, end - 1), length: 1 });
+      }
+    }
+  }
+  return annotations;
+}
+
 /** What the printed pages add to a document, for the editor to draw over it. It yields between slices of work. */
 export function* pageAnnotations(
   sheet: StyleSheet,
@@ -41,5 +67,7 @@ export function* pageAnnotations(
   const breaks = pageStarts
     .filter(({ documentId, paragraph, offset }) => documentId === document.id && (paragraph > 0 || offset > 0))
     .map(({ page, paragraph, offset }): Annotation => ({ kind: 'page', paragraph, offset, label: String(page) }));
-  return document.kind === 'screenplay' ? breaks.concat(yield* speechAnnotations(sheet, document)) : breaks;
+  if (document.kind !== 'screenplay') return breaks;
+  const speeches = yield* speechAnnotations(sheet, document);
+  return breaks.concat(speeches, yield* overhangingHyphens(sheet, document));
 }

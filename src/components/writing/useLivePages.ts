@@ -3,17 +3,17 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { findDocument, styleSheetFor } from '@/core/model/documents';
+import { findDocument } from '@/core/model/documents';
 import type { Project } from '@/core/model/project';
 import { countProjectWords, countWords } from '@/core/model/wordCount';
 import { paginateInSlices, type Pagination } from '@/core/pages/paginate';
+import { runInSlices } from '@/platform/runInSlices';
 
 import { pageAnnotations } from './pageAnnotations';
 import type { WritingSession } from './session';
 
 const REST_MS = 200;
 const LONGEST_WAIT_MS = 1000;
-const SLICE_MS = 8;
 
 export interface LivePages {
   readonly pagination?: Pagination;
@@ -32,7 +32,7 @@ function* measure(
   if (!document) return;
   const isNote = document.kind === 'note';
   const pagination = yield* paginateInSlices(project, isNote ? [document] : undefined);
-  const annotations = yield* pageAnnotations(styleSheetFor(project, document), document, pagination);
+  const annotations = yield* pageAnnotations(project.styleSheet, document, pagination);
   link.annotate('pages', document.paragraphs, annotations);
   yield;
   pages.setState({ pagination, words: isNote ? countWords(document.paragraphs) : countProjectWords(project) });
@@ -48,18 +48,12 @@ export function useLivePages(session: WritingSession): LivePagesStore {
 
   useEffect(() => {
     if (starts === 0) return undefined;
-    let timer: ReturnType<typeof setTimeout> | undefined;
+    let stop: (() => void) | undefined;
     let measured = session.project();
 
-    const work = (slices: Generator<unknown, void>): void => {
-      const deadline = Date.now() + SLICE_MS;
-      while (Date.now() < deadline) if (slices.next().done) return;
-      timer = setTimeout(() => work(slices));
-    };
     const restart = (): void => {
-      const project = measured;
-      clearTimeout(timer);
-      if (project) timer = setTimeout(() => work(measure(project, session, pages)));
+      stop?.();
+      stop = measured && runInSlices(measure(measured, session, pages));
     };
     const restartSoon = debounce(restart, REST_MS, { maxWait: LONGEST_WAIT_MS });
 
@@ -72,7 +66,7 @@ export function useLivePages(session: WritingSession): LivePagesStore {
     return () => {
       unsubscribe();
       restartSoon.cancel();
-      clearTimeout(timer);
+      stop?.();
     };
   }, [pages, session, starts]);
 

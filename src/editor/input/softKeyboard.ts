@@ -1,6 +1,7 @@
 import { Plugin, type Command, type EditorState } from 'prosemirror-state';
 
 import { deleteAcross, staysInOneParagraph } from '../commands/deleting';
+import { cycleElement } from '../commands/elements';
 import { toggleMark } from '../commands/formatting';
 import { lineBreak } from '../commands/newLine';
 import { pressReturn } from './keys';
@@ -21,6 +22,8 @@ const COMMANDS: Readonly<Record<string, Command | undefined>> = {
 };
 
 function commandForInput({ inputType, data }: InputEvent, state: EditorState): Command | undefined {
+  if (inputType === 'insertText' && data === '\t') return cycleElement(1);
+  if (inputType === 'insertText' && data === '\n') return pressReturn;
   const replacesParagraphs = inputType === 'insertText' && data !== null && !staysInOneParagraph(state.selection);
   return replacesParagraphs ? typeOverSelection(data) : COMMANDS[inputType];
 }

@@ -16,7 +16,7 @@ function decorationOf(doc: Node, { kind, label, paragraph, offset = 0, length = 
   const start = pos + 1 + offset;
   const whole = (attrs: Record<string, string | undefined>): Decoration =>
     Decoration.node(pos, pos + node.nodeSize, attrs);
-  if (kind === 'match' || kind === 'current-match') return Decoration.inline(start, start + length, { class: kind });
+  if (length > 0) return Decoration.inline(start, start + length, { class: kind });
   if (kind !== 'page') return whole({ class: kind, 'data-mark': label });
 
   const attrs = { class: offset === 0 ? 'page-start between' : 'page-start', 'data-page': label };

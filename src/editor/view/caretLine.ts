@@ -10,10 +10,15 @@ import { isUncorrected } from './paragraphView';
 export const caretLine = new Plugin({
   props: {
     decorations(state) {
+      const { $head } = state.selection;
       const { node, pos } = currentBlock(state.selection);
-      if (!isScript(state) || !node.isTextblock || node.content.size > 0) return null;
-      const hint = settingOf(state).styleNames[attrsOf(node).style];
-      return DecorationSet.create(state.doc, [Decoration.node(pos, pos + node.nodeSize, { 'data-hint': hint })]);
+      // WebKit drops a key typed in a group that it has not yet noticed is on screen.
+      const decorations = [Decoration.node($head.before(1), $head.after(1), { class: 'has-caret' })];
+      if (isScript(state) && node.isTextblock && node.content.size === 0) {
+        const hint = settingOf(state).styleNames[attrsOf(node).style];
+        decorations.push(Decoration.node(pos, pos + node.nodeSize, { 'data-hint': hint }));
+      }
+      return DecorationSet.create(state.doc, decorations);
     },
     attributes(state) {
       const { language, labels } = settingOf(state);

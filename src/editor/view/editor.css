@@ -73,6 +73,20 @@
     calc(var(--paragraphs) * var(--paragraph-guess) + var(--characters) * var(--character-guess));
 }
 
+.foolscap-editor [data-group].has-caret {
+  content-visibility: visible;
+  contain: content;
+}
+
+/* On paper a hyphen may stand past the margin, and the line then ends with it. */
+.foolscap-editor.on-sheet .overhang {
+  margin-right: -1ch;
+}
+
+.foolscap-editor.on-sheet .overhang::after {
+  content: ' ';
+}
+
 /* A line that would end exactly on the right margin wraps on paper, so the margin is a hair wider here. */
 .foolscap-editor p,
 .foolscap-editor figure {

@@ -5,7 +5,7 @@ export const writingStrings: Translation<typeof english> = {
   text: 'Texto',
   image: 'Imagen',
   imageUnreadable: 'No se pudo leer una imagen de este documento.',
-  cards: 'Fichas',
+  cards: 'Tarjetas',
   comments: 'Comentarios',
   export: 'Exportar',
   history: 'Historial de versiones',

@@ -1,0 +1,85 @@
+import { createParagraph, plainText } from '@/core/model/paragraph';
+import { GROUP_SIZE } from '@/editor/document/convert';
+import { testSetting } from '@test/support/editor';
+
+import { BASE_URL } from '../support/site';
+import { installEditor, StandInPhone } from '../support/standInPhone';
+import { expect } from '../support/test';
+import { KEYS, test } from '../support/webKit';
+
+const { enter, tab, backspace, end, control } = KEYS;
+const HAS_CARET = `document.activeElement.matches('.ProseMirror')`;
+
+test('in WebKit, the app takes a scene by Tab and Return and still has it after a reload', async ({ webKit }) => {
+  await webKit.open(`${BASE_URL}/new`);
+  await webKit.waitFor(`document.activeElement.matches('input, textarea')`);
+  await webKit.type('Harbor');
+  await webKit.run(`
+    const template = document.querySelector('select');
+    template.value = 'screenplay';
+    template.dispatchEvent(new Event('change', { bubbles: true }));`);
+  await webKit.run(`document.querySelector('[aria-label="Create project"]').click()`);
+  await webKit.waitFor(HAS_CARET);
+
+  await webKit.type(
+    `ext. pier${enter}Rain.${enter}${tab}maya${enter}(low${enter}Go.${enter}${enter}${backspace}${backspace}!`,
+  );
+  const scene = [
+    'scene-heading: ext. pier',
+    'action: Rain.',
+    'character: maya',
+    'parenthetical: (low',
+    'dialogue: Go!',
+  ];
+  await expect.poll(() => webKit.lines()).toEqual(scene);
+  await webKit.waitFor(`document.body.textContent.includes('p. 1 of 1 · 6 words')`);
+
+  await webKit.open(await webKit.run('return location.href'));
+  await expect.poll(() => webKit.lines()).toEqual(scene);
+});
+
+test('the iOS release bundle edits across groups, takes patches, and survives a reload in mid-edit', async ({
+  webKit,
+}, info) => {
+  const count = 10 * GROUP_SIZE;
+  const script = Array.from({ length: count }, (_, index) =>
+    createParagraph('action', `Wave ${index}. "It's" \\ \${low} ${'tide '.repeat(index % 20)}`),
+  );
+  const phone = new StandInPhone(webKit, testSetting(), script);
+  const address = installEditor(info.outputPath('bundle'));
+  const texts = async () => (await phone.exchange()).map(plainText);
+  const start = async () => {
+    await webKit.open(address);
+    await expect.poll(async () => (await phone.exchange()) && webKit.run(`return ${HAS_CARET}`)).toBe(true);
+  };
+
+  await start();
+  await webKit.waitFor(
+    `[...document.fonts].some((font) => font.family.includes('Courier Prime') && font.status === 'loaded')`,
+  );
+  phone.link.send({ type: 'goTo', place: { paragraph: 5 * GROUP_SIZE } });
+  await phone.exchange();
+  await webKit.type(`${backspace}+`);
+  const joined = `${plainText(script[5 * GROUP_SIZE - 1])}+${plainText(script[5 * GROUP_SIZE])}`;
+  await expect.poll(async () => (await texts())[5 * GROUP_SIZE - 1]).toBe(joined);
+
+  await webKit.type(end, control);
+  await webKit.type(`${enter}${tab}maya${enter}Cast`);
+  // The app changes the text while that typing is still on its way.
+  phone.paragraphs = [createParagraph('scene-heading', 'EXT. SEA'), ...phone.paragraphs];
+  phone.link.sync();
+  await expect.poll(async () => (await texts()).slice(-2)).toEqual(['maya', 'Cast']);
+  await expect.poll(async () => (await phone.exchange()) && (await webKit.lines())[0]).toBe('scene-heading: EXT. SEA');
+  await expect.poll(async () => (await phone.exchange()) && phone.place).toEqual({ paragraph: count + 1, offset: 4 });
+
+  await start();
+  expect(phone.paragraphs).toHaveLength(count + 2);
+  await webKit.type(' off.');
+  await expect.poll(async () => (await texts()).pop()).toBe('Cast off.');
+  expect(await webKit.lines()).toEqual(
+    phone.paragraphs.map((paragraph) => `${paragraph.style}: ${plainText(paragraph)}`),
+  );
+  await webKit.waitFor(
+    `(({ top, bottom }) => top > 0 && bottom < innerHeight)(getSelection().getRangeAt(0).getBoundingClientRect())`,
+  );
+});

@@ -1,0 +1,73 @@
+import { spawn } from 'node:child_process';
+
+import { PORT } from './site';
+import { expect, test as base } from './test';
+
+export const KEYS = { enter: '\uE007', tab: '\uE004', backspace: '\uE003', end: '\uE010', control: '\uE009' };
+
+const DRIVER = `http://127.0.0.1:${PORT + 1000}`;
+
+async function call(method: string, path: string, body?: object) {
+  const response = await fetch(DRIVER + path, { method, body: body && JSON.stringify(body) });
+  const { value } = await response.json();
+  if (!response.ok) throw new Error(`${path}: ${value.message || value.error}`);
+  return value;
+}
+
+/** One WebKitGTK window, over plain WebDriver. It is the nearest thing on Linux to the engine of an iPhone. */
+export class WebKit {
+  constructor(private readonly session: string) {}
+
+  open(url: string) {
+    return call('POST', `${this.session}/url`, { url });
+  }
+
+  /** Runs the body of a function in the page. */
+  run(script: string, ...args: unknown[]) {
+    return call('POST', `${this.session}/execute/sync`, { script, args });
+  }
+
+  async waitFor(condition: string) {
+    await expect.poll(() => this.run(`return Boolean(${condition})`), { message: condition }).toBe(true);
+  }
+
+  /** Presses real keys, each with `held` down if it is given. */
+  type(text: string, held?: string) {
+    const press = (value: string, inside: object[] = []) => [
+      { type: 'keyDown', value },
+      ...inside,
+      { type: 'keyUp', value },
+    ];
+    const keys = [...text].flatMap((key) => press(key));
+    return call('POST', `${this.session}/actions`, {
+      actions: [{ type: 'key', id: 'keys', actions: held ? press(held, keys) : keys }],
+    });
+  }
+
+  lines(): Promise<string[]> {
+    return this.run(
+      `return [...document.querySelectorAll('.ProseMirror p')].map((p) => p.dataset.style + ': ' + p.textContent)`,
+    );
+  }
+}
+
+export const test = base.extend<{ webKit: WebKit }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  webKit: async ({}, provide) => {
+    // There is no GPU behind a virtual screen.
+    const env = { ...process.env, WEBKIT_DISABLE_COMPOSITING_MODE: '1' };
+    const driver = spawn('xvfb-run', ['-a', 'WebKitWebDriver', `--port=${new URL(DRIVER).port}`], {
+      env,
+      detached: true,
+      stdio: 'ignore',
+    });
+    try {
+      await expect(() => call('GET', '/status')).toPass({ timeout: 30_000 });
+      const { sessionId } = await call('POST', '/session', { capabilities: {} });
+      await provide(new WebKit(`/session/${sessionId}`));
+      await call('DELETE', `/session/${sessionId}`);
+    } finally {
+      process.kill(-driver.pid!);
+    }
+  },
+});
