@@ -111,7 +111,7 @@ test('a Scrivener folder is picked, previewed and named', async ({ page }, { out
   await page.goto('/import');
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    button(page, 'Choose a Scrivener folder').click(),
+    button(page, 'Choose a project folder').click(),
   ]);
   await chooser.setFiles(folder);
   await expect(page.getByRole('region', { name: 'Preview' })).toContainText('Low water.');

@@ -18,7 +18,7 @@ import { Directory, File, Paths, phoneDisk } from '@test/support/phoneFileSystem
 import * as nativeIntent from '../../app/+native-intent';
 import ImportRoute from '../../app/import';
 
-jest.mock('expo-file-system', () => require('@test/support/phoneFileSystem'));
+jest.mock('expo-file-system', () => jest.requireActual('@test/support/phoneFileSystem'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-font', () => ({ useFonts: () => [true] }));
 
@@ -52,7 +52,7 @@ function Outline() {
 
 /** Starts the app as the system would, at an address. */
 function start(url: string) {
-  Object.assign(require('expo-linking'), {
+  Object.assign(jest.requireMock('expo-linking'), {
     getLinkingURL: () => url,
     addEventListener: (_event: string, listener: typeof urlListener) => {
       urlListener = listener;
@@ -91,7 +91,7 @@ async function confirmImport() {
 beforeAll(() => {
   const { Buffer } = globalThis;
   Object.assign(globalThis, { Buffer: undefined });
-  require('@exodus/bytes/encoding.js');
+  jest.requireActual('@exodus/bytes/encoding.js');
   Object.assign(globalThis, { Buffer });
 });
 
@@ -173,7 +173,7 @@ test('a failed save adds nothing, and can be tried again', async () => {
   Directory.pickDirectoryAsync.mockResolvedValueOnce(new Directory(putScrivener('file:///app/iCloud/Tides.scriv')));
   const write = jest.spyOn(files, 'write').mockRejectedValue(new Error('The disk is full'));
   await start('foolscap://import');
-  await press('Choose a Scrivener folder');
+  await press('Choose a project folder');
   await press('Import');
   expect(await screen.findByText(/nothing was changed/)).toBeTruthy();
   expect(library.store.getState().summaries).toEqual([]);

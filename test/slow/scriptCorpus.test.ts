@@ -48,7 +48,7 @@ function readByFountainJs(text: string) {
 
 /** afterwriting's converter is an AMD module for a browser with jQuery 2. */
 function convertByAfterwriting(fdx: string): string {
-  const { JSDOM } = require('jsdom');
+  const { JSDOM } = requirePeer('jsdom');
   const jQuery = requirePeer('jquery')(new JSDOM().window);
   jQuery.fn.size = function size() {
     return this.length;

@@ -14,7 +14,7 @@ import { OpeningLines } from './OpeningLines';
 
 /** What a file turned out to hold, and what of it will be simplified. */
 export const FileSummary = memo(function FileSummary({ read }: { read: FileRead }): ReactElement {
-  const { t } = useTranslation(['import', 'common']);
+  const { t } = useTranslation(['import', 'common', 'export']);
   const { project, format, simplified } = read;
   const story = storyDocuments(project);
   const counts = [
@@ -31,7 +31,7 @@ export const FileSummary = memo(function FileSummary({ read }: { read: FileRead 
   return (
     <>
       <View>
-        <AppText kind="strong">{`${t(`formats.${format}`)} · ${t(`kinds.${project.kind}`)}`}</AppText>
+        <AppText kind="strong">{`${t(`export:formats.${format}`)} · ${t(`kinds.${project.kind}`)}`}</AppText>
         <AppText color="soft">{facts.join(' · ')}</AppText>
       </View>
       <OpeningLines project={project} />

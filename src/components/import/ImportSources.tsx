@@ -16,11 +16,11 @@ import { SourceButtons } from './SourceButtons';
 import { useSharedFolder } from './useSharedFolder';
 
 export function ImportSources({ onPick }: { onPick: (files: IncomingFile[]) => void }): ReactElement {
-  const { t } = useTranslation('import');
+  const { t } = useTranslation(['import', 'export']);
   const { bottom } = useSafeAreaInsets();
   const listed = useSharedFolder();
   const shared = HAS_SHARED_FOLDER && listed !== 'failed' ? listed : [];
-  const formats = FORMAT_IDS.flatMap((id) => (id === 'pdf' ? [] : [t(`formats.${id}`)]));
+  const formats = FORMAT_IDS.flatMap((id) => (id === 'pdf' ? [] : [t(`export:formats.${id}`)]));
   return (
     <FlatList
       data={shared}

@@ -1,8 +1,9 @@
 export const importStrings = {
   title: 'Import',
-  intro: 'Bring in a script, a manuscript or a whole project. The original is never changed.',
+  intro:
+    'Bring in a script, a manuscript or a whole project. The original is never changed. For a Scrivener project, choose its folder or a zip of it.',
   chooseFile: 'Choose a file',
-  chooseFolder: 'Choose a Scrivener folder',
+  chooseFolder: 'Choose a project folder',
   skip: 'Skip this file',
   dropHint: 'You can also drop a file or a folder anywhere on this page.',
   dropNow: 'Drop to import',
@@ -27,15 +28,6 @@ export const importStrings = {
     unreachable: '{{name}} could not be opened. If it is in cloud storage, download it first.',
   },
   pickerFailed: 'The picker could not hand it over. If it is in cloud storage, download it first.',
-  formats: {
-    docx: 'Word',
-    fdx: 'Final Draft',
-    fountain: 'Fountain',
-    rtf: 'RTF',
-    text: 'Plain text',
-    scrivener: 'Scrivener',
-    foolscap: 'Foolscap',
-  },
   kinds: { manuscript: 'Manuscript', screenplay: 'Screenplay', other: 'Prose' },
   preview: 'Preview',
   noText: 'This file has no text yet.',

@@ -3,9 +3,10 @@ import type { importStrings as english } from '../en/import';
 
 export const importStrings: Translation<typeof english> = {
   title: 'Importer',
-  intro: 'Importez un scénario, un manuscrit ou un projet entier. L’original n’est jamais modifié.',
+  intro:
+    'Importez un scénario, un manuscrit ou un projet entier. L’original n’est jamais modifié. Pour un projet Scrivener, choisissez son dossier ou un zip de celui-ci.',
   chooseFile: 'Choisir un fichier',
-  chooseFolder: 'Choisir un dossier Scrivener',
+  chooseFolder: 'Choisir un dossier de projet',
   skip: 'Ignorer ce fichier',
   dropHint: 'Vous pouvez aussi déposer un fichier ou un dossier n’importe où sur cette page.',
   dropNow: 'Déposez pour importer',
@@ -30,15 +31,6 @@ export const importStrings: Translation<typeof english> = {
     unreachable: 'Impossible d’ouvrir {{name}}. S’il est dans le nuage, téléchargez-le d’abord.',
   },
   pickerFailed: 'Le sélecteur n’a pas pu le transmettre. S’il est dans le nuage, téléchargez-le d’abord.',
-  formats: {
-    docx: 'Word',
-    fdx: 'Final Draft',
-    fountain: 'Fountain',
-    rtf: 'RTF',
-    text: 'Texte brut',
-    scrivener: 'Scrivener',
-    foolscap: 'Foolscap',
-  },
   kinds: { manuscript: 'Manuscrit', screenplay: 'Scénario', other: 'Prose' },
   preview: 'Aperçu',
   noText: 'Ce fichier ne contient pas encore de texte.',
