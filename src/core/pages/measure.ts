@@ -17,7 +17,7 @@ function systemAdvance(character: string): number {
   if (/[\p{M}\u200c\u200d]/u.test(character)) return 0;
   if (/[\u2190-\u2bff]/.test(character)) return 1.25;
   if (/[\u1100-\u11ff\u2e80-\ud7ff\uf900-\ufaff\uff00-\uffef]/.test(character)) return 1;
-  return 0.625;
+  return /[\u0600-\u06ff]/.test(character) ? 0.5 : 0.625;
 }
 
 /** The advance of a character that no bundled font draws, when it stands `x` points into its line. */

@@ -76,11 +76,6 @@ function cacheFor(project: PageSource, { kind }: Document): Cache {
   return cache;
 }
 
-/** The typesetter that holds a document's wrapped paragraphs. */
-export function typesetterFor(project: PageSource, document: Document): Typesetter {
-  return cacheFor(project, document).typesetter;
-}
-
 function* fillPages(
   cache: Cache,
   paragraphs: readonly Paragraph[],
