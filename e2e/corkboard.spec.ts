@@ -88,6 +88,8 @@ test('cards are reordered under a filter, and the script is arranged to match an
 test('cards are made from chapters, linked, named, deleted, written and printed', async ({ page }) => {
   await openBoard(page, manuscript([['The tide turns.'], ['Salt.']]));
   await button(page, 'Cards from chapters').click();
+  await button(page, 'Undo').click();
+  await button(page, 'Cards from chapters').click();
   await expect(cardNamed(page, 'Chapter 1')).toContainText('p. 1 · 3 words');
 
   await chooseForCard(page, 'Chapter 2', 'Delete');

@@ -15,7 +15,7 @@ import type { CardLabels } from './useCardLabels';
 interface Props extends CardLabels {
   card: IndexCard;
   actions: CardActions;
-  onPress: (card: IndexCard, isLinked: boolean) => void;
+  onPress: (card: IndexCard) => void;
   /** On the board, where all cards are alike. Beside the text a card is as tall as its words. */
   height?: number;
   /** Its scene or chapter holds the caret, so it shows its whole summary. */
@@ -49,7 +49,7 @@ export const CardFace = memo(function CardFace(props: Props): ReactElement {
           aria-label={[card.title, colorName, footer, card.summary].filter(Boolean).join(', ')}
           aria-current={isCurrent}
           style={styles.face}
-          onPress={() => onPress(card, isLinked)}
+          onPress={() => onPress(card)}
         >
           <AppText kind="caption" color="soft" numberOfLines={1} style={styles.caption}>
             {`${number} · ${colorName}`}

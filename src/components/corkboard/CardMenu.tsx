@@ -20,7 +20,7 @@ interface Props {
 
 export function CardMenu({ card, isLinked, actions }: Props): ReactElement {
   const { t } = useTranslation(['cards', 'common']);
-  const { begin, write, remove } = actions;
+  const { begin, open, write, remove } = actions;
   return (
     <CornerMenu
       label={t('common:actionsFor', { name: card.title })}
@@ -29,7 +29,7 @@ export function CardMenu({ card, isLinked, actions }: Props): ReactElement {
         {
           label: t(isLinked ? 'goToText' : 'startWriting'),
           glyph: isLinked ? TextGlyph : WriteGlyph,
-          onPress: () => write(card),
+          onPress: () => (isLinked ? open : write)(card),
         },
         {
           label: t('addAfter'),

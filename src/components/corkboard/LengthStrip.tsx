@@ -18,13 +18,14 @@ interface Props {
 const HEIGHT = 14;
 const SEAM = 1.5;
 
-/** One path a colour, however many scenes there are. A seam parts the scenes that are wide enough to spare it. */
+/** One path a colour, however many scenes there are. Seams part the scenes when they are few. */
 function pathsOf(stretches: readonly Stretch[], width: number): Map<CardColor, string> {
   const paths = new Map<CardColor, string>();
+  const seam = stretches.length * SEAM * 8 < width ? SEAM : 0;
   let x = 0;
   for (const { color, share } of stretches) {
     const length = share * width;
-    const drawn = (length > SEAM * 6 && x + length < width - SEAM ? length - SEAM : length).toFixed(2);
+    const drawn = (x + length < width - seam ? Math.max(length - seam, length / 2) : length).toFixed(2);
     if (color) paths.set(color, `${paths.get(color) ?? ''}M${x.toFixed(2)} 0h${drawn}v${HEIGHT}h-${drawn}z`);
     x += length;
   }

@@ -38,15 +38,17 @@ export function PanelList(props: Props): ReactElement {
   useEffect(() => void (currentId && reveal({ id: currentId })), [currentId, reveal]);
   useEffect(() => void (touched && reveal(touched)), [touched, reveal]);
 
-  const open = useCallback(
-    (card: IndexCard, isLinked: boolean) => (isLinked ? actions.write(card) : actions.begin({ kind: 'edit', card })),
-    [actions],
-  );
   const renderCard = useCallback(
     (item: IndexCard) => (
-      <CardFace card={item} {...labelsOf(item)} actions={actions} isCurrent={item.id === currentId} onPress={open} />
+      <CardFace
+        card={item}
+        {...labelsOf(item)}
+        actions={actions}
+        isCurrent={item.id === currentId}
+        onPress={actions.open}
+      />
     ),
-    [labelsOf, actions, currentId, open],
+    [labelsOf, actions, currentId],
   );
   const first = cards.findIndex(({ id }) => id === currentId);
 

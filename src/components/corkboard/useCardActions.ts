@@ -24,6 +24,8 @@ export interface CardActions {
   begin(task: CardTask | undefined): void;
   move(card: IndexCard, neighbour: IndexCard): void;
   remove(card: IndexCard): void;
+  /** Opens the card's text, or the card itself if it has none. */
+  open(card: IndexCard): void;
   /** Opens the card's text, first making its scene or chapter if it has none. */
   write(card: IndexCard): void;
   addFromText(): void;
@@ -44,6 +46,15 @@ export function useCardActions(goTo: GoToText): [CardActions, CardTask | undefin
   const actions = useMemo((): CardActions => {
     const offerUndo = (message: string, onPress: () => void): void =>
       showToast({ message, action: { label: t('common:undo'), onPress } });
+    const goToText = (cardId: string, isNew: boolean): boolean => {
+      const project = currentProject();
+      const card = project?.cards.find(({ id }) => id === cardId);
+      const passage = project && card && passageOf(project, card);
+      if (!passage) return false;
+      const paragraph = passage.start + (isNew && passage.kind === 'scene' ? 1 : 0);
+      goTo({ documentId: passage.document.id, paragraph }, isNew);
+      return true;
+    };
     return {
       begin,
       move: (card, neighbour) => change((project) => moveCard(project, card.id, neighbour.id)),
@@ -51,16 +62,13 @@ export function useCardActions(goTo: GoToText): [CardActions, CardTask | undefin
         change((project) => deleteItem(project, { list: 'cards', id }, appEnvironment.now()));
         offerUndo(t('deleted'), () => change((project) => restoreItem(project, { list: 'cards', id })));
       },
+      open(card) {
+        if (!goToText(card.id, false)) begin({ kind: 'edit', card });
+      },
       write({ id }) {
-        const before = currentProject();
+        const before = currentProject()?.documents;
         change((project) => startWriting(appEnvironment, project, id));
-        const project = currentProject();
-        const card = project?.cards.find((other) => other.id === id);
-        const passage = project && card && passageOf(project, card);
-        if (!passage) return;
-        const isNew = project.documents !== before?.documents;
-        const paragraph = passage.start + (isNew && passage.kind === 'scene' ? 1 : 0);
-        goTo({ documentId: passage.document.id, paragraph }, isNew);
+        goToText(id, currentProject()?.documents !== before);
       },
       addFromText() {
         let count = 0;

@@ -1,5 +1,5 @@
 import { useContext, type ComponentProps, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -10,6 +10,9 @@ import { DragContext, SETTLE_MS, type Drag } from './dragState';
 import { NO_SHIFT, shiftOf } from './slots';
 
 export const CELL_TEST_ID = 'list-cell';
+
+// A browser runs transitions by itself, and a plain view is cheaper to recycle.
+const SlidingView = (Platform.OS === 'web' ? View : Animated.View) as typeof Animated.View;
 
 interface Props extends ComponentProps<typeof View> {
   readonly index: number;
@@ -28,17 +31,17 @@ export function ShiftingCell({ index, children, ...cell }: Props): ReactElement 
   );
   return (
     <View testID={CELL_TEST_ID} {...cell}>
-      <Animated.View
+      <SlidingView
         style={{
           opacity: lifted ? 0.25 : 1,
           transform: [{ translateX: x }, { translateY: y }],
           transitionProperty: 'transform',
           // At the drop the slots themselves change, so the shift must vanish at once.
-          transitionDuration: slides && !reducedMotion ? SETTLE_MS : 0,
+          transitionDuration: slides && !reducedMotion ? `${SETTLE_MS}ms` : '0ms',
         }}
       >
         {children}
-      </Animated.View>
+      </SlidingView>
     </View>
   );
 }
