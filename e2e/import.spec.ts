@@ -94,7 +94,7 @@ test('files dropped on any screen are imported one after another', async ({ page
   await expectRows(page, ['Chapter 1', 'Chapter 2', 'Chapter 3']);
 });
 
-test('a Scrivener folder is picked, previewed and named', async ({ page }, { outputDir }) => {
+test('a Scrivener folder is dropped or picked, previewed and named', async ({ page }, { outputDir }) => {
   const folder = `${outputDir}/Tides.scriv`;
   const item = (id: number, type: string, title: string, children = '') =>
     `<BinderItem ID="${id}" Type="${type}"><Title>${title}</Title><Children>${children}</Children></BinderItem>`;
@@ -109,6 +109,15 @@ test('a Scrivener folder is picked, previewed and named', async ({ page }, { out
   writeFileSync(`${folder}/Files/Docs/2.rtf`, '{\\rtf1 Low water.}');
 
   await page.goto('/import');
+  await expect(button(page, 'Choose a file')).toBeVisible();
+  const browser = await page.context().newCDPSession(page);
+  const data = { items: [], files: [folder], dragOperationsMask: 1 };
+  for (const type of ['dragEnter', 'dragOver', 'drop'] as const) {
+    await browser.send('Input.dispatchDragEvent', { type, x: 200, y: 600, data });
+  }
+  await expect(page.getByRole('region', { name: 'Preview' })).toContainText('Low water.');
+  await button(page, 'Cancel').click();
+
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     button(page, 'Choose a project folder').click(),

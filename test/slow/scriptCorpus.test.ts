@@ -117,6 +117,12 @@ if (hasCorpus) {
     expect(await elementsOf(path.replace('expected.fdx', 'fountain'))).toBe(await elementsOf(path));
   });
 
+  test.each(pathsIn('fdx', /expected\.fountain$/))('the FDX beside %s has the same words', async (path) => {
+    expect(printedWords(await projectOf(path.replace('expected.fountain', 'fdx')))).toEqual(
+      printedWords(await projectOf(path)),
+    );
+  });
+
   test.each(fdxs)('%s keeps the words of its script, and reads back the same', async (path) => {
     const project = await projectOf(path);
     const content = (await decodeText(bytesOf(path)))

@@ -49,7 +49,8 @@ test('a zip or a folder with no project in it is refused', async () => {
   await expect(readFolder([], 'Photos', context())).rejects.toMatchObject({ reason: 'unknown-format' });
 });
 
-test('a text past the limit is refused', async () => {
+test('a text past a limit is refused', async () => {
+  await expect(readText(`a${'\n'.repeat(1_000_001)}`)).rejects.toMatchObject({ reason: 'too-large' });
   await expect(readFile(new Uint8Array(33 << 20), 'a.txt', context())).rejects.toMatchObject({ reason: 'too-large' });
 });
 

@@ -1,7 +1,7 @@
 import { decodeText } from './decode';
 import { formatBySignature, formatOfText } from './detect';
 import type { ReadContext, ReadResult } from './format';
-import { checkSize } from './limits';
+import { checkLineCount, checkSize } from './limits';
 import { openPackage, packageFormat, type Package, type PackageEntry } from './package';
 import { FORMATS, splitFileName, type FileFormatId } from './table';
 import { UnreadableFile } from './unreadable';
@@ -34,6 +34,7 @@ export async function readFile(bytes: Uint8Array, name: string, fileContext: Fil
   checkSize(bytes.length, 'text');
   const text = await decodeText(bytes);
   const format = formatOfText(text, splitFileName(name).format);
+  if (format !== 'fdx') checkLineCount(text);
   const read = await FORMATS[format].loadReader();
   return { format, ...(await read(text, context)) };
 }
