@@ -24,7 +24,10 @@ type Part = string | Entry;
 const parentOf = (key: string) => key.slice(0, key.lastIndexOf('/'));
 const isFolder = (key: string) => phoneDisk.entries.get(key) === null;
 const keyOf = ([first, ...names]: Part[]) =>
-  [typeof first === 'string' ? first : first.uri, ...names.map((name) => encodeURI(String(name)))]
+  [
+    typeof first === 'string' ? first : first.uri,
+    ...names.map((name) => encodeURI(String(name)).replaceAll('%5B', '[').replaceAll('%5D', ']')),
+  ]
     .map((part) => part.replace(/\/$/, ''))
     .join('/');
 

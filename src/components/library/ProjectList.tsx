@@ -28,7 +28,7 @@ export function ProjectList({ projects, unreadable, hasTrash }: Props): ReactEle
     list.current?.scrollToItem({ item, viewPosition: 0.2, animated: true });
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView automaticOffset behavior="padding" style={{ flex: 1 }}>
       <FlashList
         ref={list}
         data={projects}
