@@ -53,5 +53,10 @@ module.exports = defineConfig([
   },
   { files: ['src/editor/**'], rules: forbidImports('react-native', 'react-native-*') },
   { files: ['*.js', 'scripts/**', 'bench/**', 'cli/**', ...TESTS], languageOptions: { globals: globals.node } },
-  { files: TESTS, languageOptions: { globals: globals.jest } },
+  // A `jest.mock` factory is hoisted above the imports, so it has to `require`.
+  {
+    files: TESTS,
+    languageOptions: { globals: globals.jest },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
 ]);
