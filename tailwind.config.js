@@ -10,6 +10,8 @@ module.exports = {
   theme: {
     extend: {
       colors: Object.fromEntries(ROLES.split(' ').map((role) => [role, `var(--${role})`])),
+      // On phones the preset makes `border-hairline` a width as well, which would draw all four sides.
+      borderWidth: { hairline: undefined },
       borderRadius: { panel: '22px' },
       maxWidth: { content: '720px' },
     },
