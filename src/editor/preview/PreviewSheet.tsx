@@ -1,5 +1,6 @@
-import type { CSSProperties, ReactElement } from 'react';
+import { useLayoutEffect, useRef, type CSSProperties, type ReactElement } from 'react';
 
+import { measureTextZoom } from '../view/textZoom';
 import { useLoaded } from './useLoaded';
 
 interface Props {
@@ -11,11 +12,22 @@ interface Props {
 }
 
 export function PreviewSheet({ index, version, scale, frame, loadPage }: Props): ReactElement {
-  // The HTML painter escapes the writer's text.
-  const __html = useLoaded(() => loadPage(index), version) ?? '';
+  const html = useLoaded(() => loadPage(index), version) ?? '';
+  const page = useRef<HTMLDivElement>(null);
+
+  useLayoutEffect(() => {
+    const element = page.current!;
+    const textZoom = measureTextZoom(element);
+    // The HTML painter escapes the writer's text.
+    element.innerHTML = html;
+    for (const { style } of element.querySelectorAll<HTMLElement>('[style*="font-size"]')) {
+      style.fontSize = `${parseFloat(style.fontSize) / textZoom}px`;
+    }
+  }, [html]);
+
   return (
     <div className="preview-sheet" data-sheet={index + 1} style={frame}>
-      <div style={{ transform: `scale(${scale})` }} dangerouslySetInnerHTML={{ __html }} />
+      <div ref={page} style={{ transform: `scale(${scale})` }} />
     </div>
   );
 }
