@@ -28,7 +28,8 @@ function fill(file: File, bytes: Uint8Array): void {
 
 /** Puts a file where other apps may read it. They read it late, so it stays until the system clears the cache. */
 function stage(outgoing: OutgoingFile): string {
-  const file = new File(Paths.cache, 'outgoing', fileNameOf(outgoing));
+  // Given as a part of its own, a name would keep its square brackets, which Android refuses in an address.
+  const file = new File(`${Paths.cache.uri}outgoing/${encodeURIComponent(fileNameOf(outgoing))}`);
   file.create({ intermediates: true, overwrite: true });
   fill(file, outgoing.bytes);
   return file.uri;

@@ -24,8 +24,8 @@ export function BlankSlate({ title, hint, picture = <BlankPage />, children }: P
         role="heading"
         aria-level={2}
         lower
-        className="pt-5 text-center"
-        style={{ fontSize: 30, lineHeight: 38 }}
+        className="text-center"
+        style={{ fontSize: 30, lineHeight: 38, paddingTop: 20 }}
       >
         {title}
       </AppText>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { PixelRatio, Text, type TextProps, type TextStyle } from 'react-native';
 
+import { withHeadroom } from '@/theme/headroom';
 import type { ColorRole } from '@/theme/palette';
 import { TYPEFACE } from '@/theme/typefaces';
 import { useTheme } from '@/theme/useTheme';
@@ -38,10 +39,13 @@ interface Props extends TextProps {
 export function AppText({ kind = 'body', color, lower, style, ...rest }: Props): ReactElement {
   const { colors } = useTheme();
   const look = { color: colors[color ?? USUAL_COLORS[kind] ?? 'body'] };
+  const { allowFontScaling = true } = rest;
+  const largestScale = rest.maxFontSizeMultiplier ?? (kind === 'title' ? 1.3 : 2);
+  const scale = allowFontScaling ? Math.min(PixelRatio.getFontScale(), largestScale) : 1;
   return (
     <Text
-      maxFontSizeMultiplier={kind === 'title' ? 1.3 : 2}
-      style={[TYPE_SCALE[kind], look, lower && { textTransform: 'lowercase' }, style]}
+      maxFontSizeMultiplier={largestScale}
+      style={withHeadroom([TYPE_SCALE[kind], look, lower && { textTransform: 'lowercase' }, style], scale)}
       {...rest}
     />
   );

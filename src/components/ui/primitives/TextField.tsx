@@ -1,7 +1,9 @@
-import type { ComponentType, ReactElement, Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
+import { focusLater } from '@/platform/focusLater';
+import { fieldColors } from '@/theme/fieldColors';
 import { useTheme } from '@/theme/useTheme';
 
 import { AppText, TYPE_SCALE } from './AppText';
@@ -16,17 +18,23 @@ interface Props extends TextInputProps {
   limit?: number;
   /** The one large, handwritten field of a screen that creates something. */
   large?: boolean;
-  /** For `BottomSheetTextInput`. */
-  input?: ComponentType<TextInputProps>;
 }
 
 const BOXED = { ...TYPE_SCALE.body, fontSize: 16, borderWidth: 1, borderRadius: 12, paddingHorizontal: 14 };
 const LARGE = { ...TYPE_SCALE.title, fontSize: 28, lineHeight: 38, borderBottomWidth: 1, outlineWidth: 0 };
+/** iOS does not centre a field's text in a given line height, and cuts off the top of tall letters. */
+const ONE_LINE = Platform.OS === 'ios' && { lineHeight: undefined };
 
 export function TextField(props: Props): ReactElement {
-  const { label, error, hint, limit, large, input: Input = TextInput, style, className = '', ...rest } = props;
+  const { label, error, hint, limit, large, ref, autoFocus, style, className = '', ...rest } = props;
   const { t } = useTranslation();
-  const { colors, scheme } = useTheme();
+  const theme = useTheme();
+  const { colors } = theme;
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current!, []);
+  // Android's own `autoFocus` asks for the keyboard too soon when a sheet is opening or a menu closing.
+  const focusesLater = autoFocus && Platform.OS === 'android';
+  useEffect(() => (focusesLater ? focusLater(() => input.current?.focus()) : undefined), [focusesLater]);
   const isOver = limit !== undefined && rest.value.length > limit;
   const problem = isOver ? t('tooLong', { limit }) : error;
   return (
@@ -39,18 +47,19 @@ export function TextField(props: Props): ReactElement {
           <AppText kind="detail" color={isOver ? 'danger' : 'muted'}>{`${rest.value.length}/${limit}`}</AppText>
         )}
       </View>
-      <Input
+      <TextInput
+        ref={input}
+        autoFocus={autoFocus && !focusesLater}
         aria-label={label}
         aria-invalid={problem !== undefined}
-        placeholderTextColor={colors.muted}
-        selectionColor={colors.accent}
-        keyboardAppearance={scheme}
+        {...fieldColors(theme)}
         textAlignVertical={rest.multiline ? 'top' : 'center'}
         style={[
           large ? LARGE : BOXED,
           { minHeight: rest.multiline && !large ? 104 : 48, paddingVertical: 11 },
           { color: large ? colors.heading : colors.body, borderColor: problem ? colors.danger : colors.outline },
           style,
+          !rest.multiline && ONE_LINE,
         ]}
         {...rest}
       />

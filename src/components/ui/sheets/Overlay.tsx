@@ -7,7 +7,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Animated, Modal, Platform, Pressable, StyleSheet } from 'react-native';
+import { Animated, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { ThemeScope } from '@/theme/ThemeScope';
@@ -82,10 +82,21 @@ export function Overlay(props: OverlayProps & { label: string; dims?: boolean })
       onDismiss={isGone ? finish : undefined}
     >
       <ThemeScope>
-        <Animated.View style={[StyleSheet.absoluteFill, dims && { backgroundColor: colors.scrim, opacity: progress }]}>
-          <Pressable aria-hidden tabIndex={-1} disabled={closing !== undefined} style={{ flex: 1 }} onPress={dismiss} />
-        </Animated.View>
-        <OverlayContext value={{ progress, close, dismiss }}>{children}</OverlayContext>
+        {/* A menu has no Close button, so VoiceOver's escape gesture is the only way out of one. */}
+        <View collapsable={false} className="flex-1" onAccessibilityEscape={dismiss}>
+          <Animated.View
+            style={[StyleSheet.absoluteFill, dims && { backgroundColor: colors.scrim, opacity: progress }]}
+          >
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              disabled={closing !== undefined}
+              style={{ flex: 1 }}
+              onPress={dismiss}
+            />
+          </Animated.View>
+          <OverlayContext value={{ progress, close, dismiss }}>{children}</OverlayContext>
+        </View>
       </ThemeScope>
     </Modal>
   );
