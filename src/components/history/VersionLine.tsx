@@ -20,6 +20,8 @@ export function VersionLine({ paragraph, sheet }: { paragraph: Paragraph; sheet:
     <AppText
       selectable
       style={{
+        // The interface's typeface has one face, and iOS makes no bold or italic from it.
+        fontFamily: 'System',
         paddingTop: style.spaceBeforeLines > 0 || style.lineSpacing > 1 ? 12 : 0,
         marginLeft: indent(style.leftIndentIn),
         marginRight: indent(style.rightIndentIn / 2),
