@@ -16,6 +16,7 @@ import type { Send, Setting } from './protocol';
 import { settingPlugin } from './setting';
 import { annotationPlugins } from './view/annotations';
 import { caretLine } from './view/caretLine';
+import { gradualDrawing } from './view/gradualDrawing';
 import { heldSelection } from './view/heldSelection';
 
 const UNDO_DEPTH = 500;
@@ -38,6 +39,7 @@ export function createEditorState(
       clipboard,
       repair,
       caretLine,
+      gradualDrawing,
       heldSelection,
       ...annotationPlugins,
     ],

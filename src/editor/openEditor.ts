@@ -14,6 +14,7 @@ import { createImages } from './view/images';
 import { measureGroups } from './view/measureGroups';
 import { paragraphView } from './view/paragraphView';
 import { createSurface } from './view/surface';
+import { warmUp } from './view/warmUp';
 
 type Opening = Extract<ToEditor, { type: 'open' }>;
 
@@ -39,7 +40,10 @@ export function openEditor(parent: HTMLElement, opening: Opening, send: Send): O
     handleDOMEvents: { blur: () => void reporter.flush() },
     dispatchTransaction,
   });
+  // Before each of its commits, React walks the whole of a focused editable element to note the selection.
+  Object.defineProperty(view.dom, 'contentEditable', { value: 'inherit' });
   const reporter = createReporter(opening, () => view.state, send);
+  const stopWarmUp = warmUp(view);
   let stopMeasuring = measureGroups(view.dom, scroller);
 
   function dispatchTransaction(tr: Transaction): void {
@@ -90,6 +94,7 @@ export function openEditor(parent: HTMLElement, opening: Opening, send: Send): O
     close() {
       reporter.flush();
       resizing.disconnect();
+      stopWarmUp();
       stopMeasuring();
       view.destroy();
       scroller.remove();

@@ -1,11 +1,13 @@
 import { useRouter } from 'expo-router';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '@/components/ui/layout/Screen';
+import { TopBar } from '@/components/ui/layout/TopBar';
 import type { Place } from '@/core/model/place';
 import type { Request } from '@/editor/protocol';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useLibrary } from '@/hooks/useLibrary';
 import { useProjectId } from '@/hooks/useProjectId';
@@ -43,11 +45,15 @@ export function Desk({ documentId, place }: { documentId: string; place?: Place 
   const placement = useIsWide() ? 'side' : 'sheet';
   const writing = useWritingApi(session, { placement, keyboardUp: keyboardHeight > LOWEST_KEYBOARD, setCoveredHeight });
   const pages = useLivePages(session);
+  // The text is drawn first, and its controls in the frames after.
+  const showsControls = useDeferredValue(true, false);
   const isFinding = findOpenings > 0;
 
   useEffect(() => {
     if (place) session.goTo(place);
   }, [place, session]);
+
+  useAndroidBack(isFinding || panel !== undefined, () => (isFinding ? setFindOpenings(0) : setPanel(undefined)));
 
   const leaveText = (): void => session.link.send({ type: 'blur' });
   const tools: Tools = {
@@ -74,7 +80,7 @@ export function Desk({ documentId, place }: { documentId: string; place?: Place 
     <SessionContext value={session}>
       <WritingContext value={writing}>
         <Screen wide>
-          <WritingHeader tools={tools} pages={pages} />
+          {showsControls ? <WritingHeader tools={tools} pages={pages} /> : <TopBar />}
           {isFinding && <FindBar openings={findOpenings} onClose={() => setFindOpenings(0)} />}
           <View className="flex-1 flex-row overflow-hidden">
             <View className="flex-1" style={{ marginBottom: placement === 'sheet' ? coveredHeight : 0 }}>
@@ -85,7 +91,7 @@ export function Desk({ documentId, place }: { documentId: string; place?: Place 
             {placement === 'side' && panel && <View className="w-[340px] border-l border-edge">{shownPanel}</View>}
           </View>
           <View className="border-t border-edge bg-screen" style={{ paddingBottom: Math.max(keyboardHeight, bottom) }}>
-            <AccessoryBar tools={tools} />
+            {showsControls && <AccessoryBar tools={tools} />}
           </View>
         </Screen>
         {dialog && <DeskDialog dialog={dialog} pages={pages} onClose={() => setDialog(undefined)} />}

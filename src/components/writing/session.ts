@@ -9,6 +9,7 @@ import type { Place } from '@/core/model/place';
 import type { Project, Reversible } from '@/core/model/project';
 import { EditorLink, type EditorEvent } from '@/editor/link';
 import type { EditorCommand, Format, Request, Setting, ToEditor } from '@/editor/protocol';
+import { focusLater } from '@/platform/focusLater';
 
 import type { Caret } from './writingContext';
 import { rememberPlace, useWritingMemory } from './writingMemory';
@@ -98,9 +99,9 @@ export class WritingSession {
     this.link.send({ type: 'goTo', place });
   }
 
-  /** Waits a frame, for a closing menu to hand the focus back to its button first. */
+  /** Waits for a closing menu to hand the focus back to its button first. */
   focus(): void {
-    requestAnimationFrame(() => this.link.send({ type: 'focus' }));
+    focusLater(() => this.link.send({ type: 'focus' }));
   }
 
   /** Changes the project so that the editor's own undo takes it back in one step. Returns that undo. */

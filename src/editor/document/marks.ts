@@ -48,7 +48,7 @@ export const MARKS = {
     parseDOM: [{ tag: 'span[data-omitted]' }],
   },
   font: valued('font', (font) => `font-family: ${fontStack(font)}; letter-spacing: 0`),
-  sizePt: valued('sizePt', (size) => `font-size: calc(${size} * var(--point))`),
+  sizePt: valued('sizePt', (size) => `font-size: calc(${size} * var(--type-point))`),
   color: valued(
     'color',
     (color) => `--dark: ${readableColor(color, 'dark')}; --light: ${readableColor(color, 'light')}`,

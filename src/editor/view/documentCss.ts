@@ -19,10 +19,10 @@ function declarations(style: ParagraphStyle, { kind }: Setting, layout: Layout):
   const isTracked = isScript && (style.font === 'courier-prime' || style.font === 'cousine');
   return `
     font: ${style.italic ? 'italic' : 'normal'} ${style.bold ? 700 : 400}
-      ${style.sizePt * layout.point}px / ${lineHeight(style, isScript, layout)} ${fontStack(style.font)};
+      ${style.sizePt * layout.typePoint}px / ${lineHeight(style, isScript, layout)} ${fontStack(style.font)};
     font-kerning: none;
     font-variant-ligatures: none;
-    letter-spacing: ${isTracked ? `calc(${SCRIPT_PITCH}em - 1ch)` : '0'};
+    letter-spacing: ${isTracked ? `calc(${SCRIPT_PITCH * style.sizePt * layout.point}px - 1ch)` : '0'};
     text-align: ${style.alignment};
     text-decoration: ${style.underline ? 'underline' : 'none'};
     text-transform: ${style.allCaps ? 'uppercase' : 'none'};
@@ -51,6 +51,7 @@ export function documentCss(scope: string, setting: Setting, layout: Layout): st
       --left-margin: ${layout.leftMargin}px;
       --right-margin: ${layout.rightMargin}px;
       --point: ${layout.point}px;
+      --type-point: ${layout.typePoint}px;
       --inch: ${layout.inch}px;
       --blank-line: ${fontSize * (layout.isSheet ? 1.15 : 1)}px;
       --paragraph-guess: ${line * 0.6 + fontSize * plain.spaceBeforeLines * 0.6}px;

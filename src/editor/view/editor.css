@@ -66,11 +66,15 @@
 
 /* Groups span the margins, because they clip what is drawn outside them. */
 .foolscap-editor [data-group] {
+  --guess: calc(var(--paragraphs) * var(--paragraph-guess) + var(--characters) * var(--character-guess));
   position: relative;
   padding: 0 var(--right-margin) 0 var(--left-margin);
   content-visibility: auto;
-  contain-intrinsic-height: auto
-    calc(var(--paragraphs) * var(--paragraph-guess) + var(--characters) * var(--character-guess));
+  contain-intrinsic-height: auto var(--guess);
+}
+
+.foolscap-editor .undrawn {
+  height: var(--guess);
 }
 
 .foolscap-editor [data-group].has-caret {
@@ -80,11 +84,12 @@
 
 /* On paper a hyphen may stand past the margin, and the line then ends with it. */
 .foolscap-editor.on-sheet .overhang {
-  margin-right: -1ch;
+  letter-spacing: -1ch;
 }
 
 .foolscap-editor.on-sheet .overhang::after {
   content: ' ';
+  letter-spacing: 0;
 }
 
 /* A line that would end exactly on the right margin wraps on paper, so the margin is a hair wider here. */

@@ -1,15 +1,17 @@
-import type { Node } from 'prosemirror-model';
-import type { NodeView } from 'prosemirror-view';
+import type { NodeViewConstructor } from 'prosemirror-view';
+
+import { isUndrawn } from './gradualDrawing';
 
 /** Its size in paragraphs and characters lets the CSS guess its height until it has been on screen. */
-export function groupView(node: Node): NodeView {
+export const groupView: NodeViewConstructor = (node, _view, _getPos, decorations) => {
   const dom = document.createElement('div');
+  const isDrawn = !isUndrawn(decorations);
   dom.dataset.group = '';
   dom.style.cssText = `--paragraphs: ${node.childCount}; --characters: ${node.content.size}`;
   return {
     dom,
-    contentDOM: dom,
-    update: ({ type }) => type === node.type,
+    contentDOM: isDrawn ? dom : undefined,
+    update: ({ type }, latest) => type === node.type && isDrawn !== isUndrawn(latest),
     ignoreMutation: ({ type, target }) => type === 'attributes' && target === dom,
   };
-}
+};

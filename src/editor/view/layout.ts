@@ -9,8 +9,10 @@ export interface Layout {
   readonly width: number;
   readonly leftMargin: number;
   readonly rightMargin: number;
-  /** One point of type. */
+  /** One point on screen. */
   readonly point: number;
+  /** One point of font size, which Android goes on to enlarge by itself. */
+  readonly typePoint: number;
   /** One inch of indent. */
   readonly inch: number;
 }
@@ -25,7 +27,7 @@ const WIDEST_REFLOW = 760;
 /** Every indent is cut by the same share, or a phone would leave dialogue three words a line. */
 const REFLOW_INDENT = 0.68;
 
-export function layoutFor(available: number, { frame, kind, textScale }: Setting): Layout {
+export function layoutFor(available: number, { frame, kind, textScale }: Setting, textZoom: number): Layout {
   const wanted = SHEET_POINT * textScale;
   const fitting = (available - 2 * DESK_MARGIN) / frame.sheetWidth;
   if (fitting >= Math.max(wanted, SHEET_POINT) * SMALLEST_SHEET) {
@@ -36,16 +38,19 @@ export function layoutFor(available: number, { frame, kind, textScale }: Setting
       leftMargin: frame.left * point,
       rightMargin: (frame.sheetWidth - frame.left - frame.width) * point,
       point,
+      typePoint: point / textZoom,
       inch: POINTS_PER_INCH * point,
     };
   }
+  const point = REFLOW_POINT[kind === 'screenplay' ? 'script' : 'prose'] * textScale;
   const width = Math.min(available, WIDEST_REFLOW * textScale);
   return {
     isSheet: false,
     width,
     leftMargin: REFLOW_MARGIN,
     rightMargin: REFLOW_MARGIN,
-    point: REFLOW_POINT[kind === 'screenplay' ? 'script' : 'prose'] * textScale,
+    point,
+    typePoint: point / textZoom,
     inch: ((width - 2 * REFLOW_MARGIN) / frame.width) * POINTS_PER_INCH * REFLOW_INDENT,
   };
 }

@@ -6,19 +6,21 @@ const PAUSE_MS = 40;
  */
 export function measureGroups(text: HTMLElement, scroller: HTMLElement): () => void {
   if (CSS.supports('overflow-anchor', 'auto')) return () => undefined;
-  const groups = [...text.children] as HTMLElement[];
+  let index = 0;
   let timer = setTimeout(measureNext, PAUSE_MS);
 
   function measureNext(): void {
-    const group = groups.shift();
+    const group = text.children[index] as HTMLElement | undefined;
     if (!group) return;
+    timer = setTimeout(measureNext, PAUSE_MS);
+    if (group.matches('.undrawn')) return;
+    index++;
     const before = group.getBoundingClientRect();
     group.style.setProperty('content-visibility', 'visible');
     const { height } = group.getBoundingClientRect();
     group.style.setProperty('contain-intrinsic-height', `auto ${height}px`);
     group.style.removeProperty('content-visibility');
     if (before.bottom <= scroller.getBoundingClientRect().top) scroller.scrollTop += height - before.height;
-    timer = setTimeout(measureNext, PAUSE_MS);
   }
 
   return () => clearTimeout(timer);

@@ -3,6 +3,7 @@ import uniqueId from 'lodash/uniqueId';
 import type { Setting } from '../protocol';
 import { documentCss } from './documentCss';
 import { layoutFor } from './layout';
+import { measureTextZoom } from './textZoom';
 
 /** The scrolling desk, and the sheet on it that holds the title and the text. */
 export interface Surface {
@@ -20,6 +21,7 @@ export function createSurface(parent: HTMLElement, onRename: () => void): Surfac
   // In a browser, the editors of the screens below this one share its document.
   const scope = uniqueId('editor-');
   scroller.className = `foolscap-editor ${scope}`;
+  const textZoom = measureTextZoom(scroller);
   sheet.className = 'sheet';
   title.className = 'chapter-title';
   title.addEventListener('click', onRename);
@@ -31,7 +33,7 @@ export function createSurface(parent: HTMLElement, onRename: () => void): Surfac
       title.style.display = setting.title === null ? 'none' : '';
       title.textContent = setting.title;
       title.title = setting.labels.rename;
-      const layout = layoutFor(scroller.clientWidth || window.innerWidth, setting);
+      const layout = layoutFor(scroller.clientWidth || window.innerWidth, setting, textZoom);
       const css = documentCss(`.${scope}`, setting, layout);
       if (css === rules.textContent) return false;
       scroller.classList.toggle('on-sheet', layout.isSheet);

@@ -1,5 +1,5 @@
 import HideGlyph from 'lucide-static/icons/keyboard-off.svg';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
@@ -15,6 +15,14 @@ import { ToolButtons } from './ToolButtons';
 const ONE_ROW_WIDTH = 700;
 const FULL_NAMES_WIDTH = 1100;
 
+const BUTTON_WIDTH = 44;
+
+/** Spaces the buttons so that the row's edge cuts one in half, which shows that there are more. */
+function peekingGap(rowWidth: number): number {
+  const whole = Math.floor(rowWidth / BUTTON_WIDTH - 0.5);
+  return whole > 0 ? (rowWidth - BUTTON_WIDTH / 2) / whole - BUTTON_WIDTH : 0;
+}
+
 /** Rides on the keyboard. A script's elements have a row of their own unless the screen is wide. */
 export function AccessoryBar({ tools }: { tools: Tools }): ReactElement {
   const { t } = useTranslation('writing');
@@ -22,6 +30,7 @@ export function AccessoryBar({ tools }: { tools: Tools }): ReactElement {
   const { keyboardUp } = useWriting();
   const { width } = useWindowDimensions();
   const isScript = useOpenDocument(({ kind }) => kind === 'screenplay') ?? false;
+  const [rowWidth, setRowWidth] = useState(0);
   const isOneRow = width >= ONE_ROW_WIDTH;
 
   return (
@@ -36,7 +45,8 @@ export function AccessoryBar({ tools }: { tools: Tools }): ReactElement {
           horizontal
           keyboardShouldPersistTaps="always"
           showsHorizontalScrollIndicator={false}
-          contentContainerClassName="grow justify-between px-1"
+          contentContainerStyle={{ flexGrow: 1, justifyContent: 'space-between', gap: peekingGap(rowWidth) }}
+          onLayout={({ nativeEvent }) => setRowWidth(isOneRow ? 0 : nativeEvent.layout.width)}
         >
           <ToolButtons tools={tools} isScript={isScript} />
         </ScrollView>

@@ -12,6 +12,7 @@ import { Chip } from '@/components/ui/primitives/Chip';
 import { IconButton } from '@/components/ui/primitives/IconButton';
 import type { Replacement } from '@/core/editing/replace';
 import { useIsWide } from '@/hooks/useIsWide';
+import { focusLater } from '@/platform/focusLater';
 
 import { useSession } from '../useSession';
 import { FindField } from './FindField';
@@ -36,10 +37,7 @@ export function FindBar({ openings, onClose }: Props): ReactElement {
   const isWide = useIsWide();
   const isFruitless = search.count === 0;
 
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => field.current?.focus());
-    return () => cancelAnimationFrame(frame);
-  }, [openings]);
+  useEffect(() => focusLater(() => field.current?.focus()), [openings]);
 
   const close = (): void => {
     onClose();

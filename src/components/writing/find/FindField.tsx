@@ -2,6 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { TYPE_SCALE } from '@/components/ui/primitives/AppText';
+import { fieldColors } from '@/theme/fieldColors';
 import { useTheme } from '@/theme/useTheme';
 
 interface Props extends TextInputProps {
@@ -12,19 +13,17 @@ interface Props extends TextInputProps {
 
 /** A field one row tall, since the search bar shares the room above the keyboard with the text. */
 export function FindField({ label, onEscape, ...input }: Props): ReactElement {
-  const { colors, scheme } = useTheme();
+  const theme = useTheme();
   return (
     <TextInput
       aria-label={label}
       placeholder={label}
-      placeholderTextColor={colors.muted}
-      selectionColor={colors.accent}
-      keyboardAppearance={scheme}
+      {...fieldColors(theme)}
       autoCapitalize="none"
       autoCorrect={false}
       blurOnSubmit={false}
       className="min-h-11 min-w-0 flex-1 rounded-xl border border-outline px-3"
-      style={{ fontFamily: TYPE_SCALE.body.fontFamily, fontSize: 16, color: colors.body }}
+      style={{ fontFamily: TYPE_SCALE.body.fontFamily, fontSize: 16, color: theme.colors.body }}
       onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && onEscape()}
       {...input}
     />
