@@ -103,6 +103,16 @@ test('typing merges with a change to the same paragraph, and undo takes back onl
   expect(line.settle()).toEqual(['Nora rows and Nora bails.']);
 });
 
+test('a change to thousands of paragraphs arrives whole, and leaves the caret in its paragraph', () => {
+  const waves = (word: string) =>
+    body(...Array.from({ length: 3000 }, (_, index) => `${index % 2 ? word : 'Sea'} ${index}`));
+  const line = new Line(waves('Maya'));
+  line.editor.select({ paragraph: 1501, offset: 2 });
+  line.store([...waves('Nora'), ...body('End')]);
+  expect(line.settle()).toHaveLength(3001);
+  expect(line.editor.lines[1501]).toBe('body: No|ra 1501');
+});
+
 test('a change by the app takes its turn in the undo history', () => {
   const line = new Line(body('Oak.'));
   line.link.send({ type: 'recordChange', id: 7 });

@@ -43,6 +43,7 @@ export function openEditor(parent: HTMLElement, opening: Opening, send: Send): O
   // Before each of its commits, React walks the whole of a focused editable element to note the selection.
   Object.defineProperty(view.dom, 'contentEditable', { value: 'inherit' });
   const reporter = createReporter(opening, () => view.state, send);
+  let height = scroller.clientHeight;
   const stopWarmUp = warmUp(view);
   let stopMeasuring = measureGroups(view.dom, scroller);
 
@@ -58,7 +59,8 @@ export function openEditor(parent: HTMLElement, opening: Opening, send: Send): O
       stopMeasuring();
       stopMeasuring = measureGroups(view.dom, scroller);
     }
-    keepCaretClear(view);
+    keepCaretClear(view, scroller, height);
+    height = scroller.clientHeight;
   }
   const resizing = new ResizeObserver(refit);
   resizing.observe(scroller);

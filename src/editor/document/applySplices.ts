@@ -1,13 +1,17 @@
+import sumBy from 'lodash/sumBy';
 import type { Node } from 'prosemirror-model';
 import type { EditorState, Transaction } from 'prosemirror-state';
 
 import { diffWords } from '@/core/editing/diff';
-import { contentKey, type Splice } from '@/core/editing/patch';
+import { applyPatch, contentKey, type Splice } from '@/core/editing/patch';
 
 import { replaceBlocks, setBlockAttrs } from './blocks';
-import { toBlock, toParagraph } from './convert';
+import { paragraphsOf, toBlock, toParagraph } from './convert';
 import { blockAt, currentBlock, pointAt, selectionAt, type PlacedBlock } from './positions';
 import { attrsOf } from './schema';
+
+/** Each step keeps a document alive and is mapped by the history, so past this many paragraphs one step does it all. */
+const MOST_REWRITES = 1000;
 
 /** Touches only the words that differ, so that the caret and the undo history keep their places. */
 function rewrite(tr: Transaction, { node, pos }: PlacedBlock, target: Node): void {
@@ -37,6 +41,15 @@ function followMovedCaret(state: EditorState, tr: Transaction, splices: readonly
   }
 }
 
+/** One splice from the first change to the last. */
+function asOne(doc: Node, splices: readonly Splice[]): Splice {
+  const before = paragraphsOf(doc);
+  const after = applyPatch(before, splices);
+  const { from } = splices[0];
+  const { to } = splices[splices.length - 1];
+  return { from, to, insert: after.slice(from, to + after.length - before.length) };
+}
+
 /** A change that the app made. It is not the writer's typing, so it stays out of the undo history. */
 export function applySplices(state: EditorState, splices: readonly Splice[]): Transaction {
   const { doc, tr } = state;
@@ -44,12 +57,16 @@ export function applySplices(state: EditorState, splices: readonly Splice[]): Tr
     const { node, pos } = blockAt(doc, count - 1);
     return count === 0 ? pos : pos + node.nodeSize;
   };
-  for (const { from, to, insert } of [...splices].reverse()) {
+  const isSweeping = sumBy(splices, ({ from, to }) => Math.max(to - from, 1)) > MOST_REWRITES;
+  for (const { from, to, insert } of isSweeping ? [asOne(doc, splices)] : [...splices].reverse()) {
     const blocks = insert.map(toBlock);
-    if (to - from !== blocks.length)
+    if (isSweeping || to - from !== blocks.length) {
       replaceBlocks(tr, from === to ? endOf(to) : blockAt(doc, from).pos, endOf(to), blocks);
-    else for (let at = blocks.length - 1; at >= 0; at--) rewrite(tr, blockAt(doc, from + at), blocks[at]);
+    } else {
+      for (let at = blocks.length - 1; at >= 0; at--) rewrite(tr, blockAt(doc, from + at), blocks[at]);
+    }
   }
+  if (isSweeping) tr.setSelection(selectionAt(tr.doc, pointAt(state.selection.$from)));
   followMovedCaret(state, tr, splices);
   return tr.setMeta('addToHistory', false);
 }

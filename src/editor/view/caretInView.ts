@@ -16,7 +16,9 @@ export function revealSelection(view: EditorView, scroller: HTMLElement, frames:
   if (frames > 0) requestAnimationFrame(() => revealSelection(view, scroller, frames - 1));
 }
 
-/** When the keyboard or a sheet takes room, lifts the caret clear of it. */
-export function keepCaretClear(view: EditorView): void {
-  if (view.hasFocus()) view.dispatch(view.state.tr.scrollIntoView());
+/** When the keyboard or a sheet takes room, lifts the caret clear of it. One that was out of sight before stays so. */
+export function keepCaretClear(view: EditorView, scroller: HTMLElement, formerHeight: number): void {
+  if (!view.hasFocus() || scroller.clientHeight >= formerHeight) return;
+  const caret = view.coordsAtPos(view.state.selection.head).top - scroller.getBoundingClientRect().top;
+  if (caret >= 0 && caret < formerHeight) view.dispatch(view.state.tr.scrollIntoView());
 }

@@ -30,12 +30,7 @@ export function PlaceButton({ pages, onPress }: { pages: LivePagesStore; onPress
   const { state, documentId } = useSession();
   const { pagination, words } = useStore(pages);
   const page = useStore(state, (caret) => (pagination ? pageAt(pagination, documentId, caret) : 1));
-  const title = useOpenDocument((document, project) =>
-    document.kind === 'screenplay' &&
-    !project.documents.some((other) => other !== document && other.kind === document.kind && !other.deletedAt)
-      ? project.title
-      : documentTitle(document, t('outline:untitledNote')),
-  );
+  const title = useOpenDocument((document) => documentTitle(document, t('outline:untitledNote')));
   const facts =
     pagination && `${t('pageOf', { page, total: pagination.pageCount })} · ${t('common:words', { count: words })}`;
 
