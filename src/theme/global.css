@@ -11,3 +11,9 @@
 textarea {
   field-sizing: content;
 }
+
+/* A covered screen keeps its layout, as on a phone: a list that measures its rows as nothing would draw them all. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
