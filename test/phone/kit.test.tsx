@@ -1,19 +1,21 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { createRef, type ReactNode } from 'react';
-import { Platform, StyleSheet, type TextInput } from 'react-native';
+import { BackHandler, Platform, StyleSheet, type TextInput } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { MenuPanel } from '@/components/ui/layout/MenuPanel';
 import { AppText } from '@/components/ui/primitives/AppText';
 import { TextField } from '@/components/ui/primitives/TextField';
 import { Overlay } from '@/components/ui/sheets/Overlay';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import '@/i18n';
 import { deliver } from '@/platform/share';
 import { File } from '@test/support/phoneFileSystem';
 
 jest.mock('expo-file-system', () => require('@test/support/phoneFileSystem'));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 jest.mock('expo-mail-composer', () => ({}));
 
 const isAndroid = Platform.OS === 'android';
@@ -73,6 +75,21 @@ test("a screen reader's escape gesture closes a menu", async () => {
   fireEvent(screen.getByRole('menuitem'), 'accessibilityEscape');
   await settle();
   expect(screen.queryByRole('menuitem')).toBeNull();
+});
+
+test("Android's Back closes an open part of a screen, and is let go of afterwards", () => {
+  const listeners = new Set<() => unknown>();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  const isBackTaken = () => [...listeners].some((listener) => listener());
+  const close = jest.fn();
+  const { rerender } = renderHook((isOpen: boolean) => useAndroidBack(isOpen, close), { initialProps: true });
+  expect(isBackTaken()).toBe(isAndroid);
+  rerender(false);
+  expect(isBackTaken()).toBe(false);
+  expect(close).toHaveBeenCalledTimes(isAndroid ? 1 : 0);
 });
 
 test('a title with square brackets can be shared', async () => {

@@ -15,6 +15,7 @@ import { formatsFor, type FormatId } from '@/core/formats/table';
 import { living } from '@/core/model/lists';
 import { countWords } from '@/core/model/wordCount';
 import { countPages } from '@/core/pages/page';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useShownProject } from '@/hooks/useShownProject';
@@ -36,6 +37,8 @@ export function ExportScreen(): ReactElement {
   const [pickedIds, setPickedIds] = useState<readonly string[]>();
   const [wantsPreview, setWantsPreview] = useState(false);
   const coversForm = wantsPreview && !isWide;
+  const closePreview = (): void => setWantsPreview(false);
+  useAndroidBack(coversForm, closePreview);
 
   const chosen = useMemo(
     () =>
@@ -58,7 +61,7 @@ export function ExportScreen(): ReactElement {
       <View className="flex-1 flex-row">
         <View className={isWide ? 'w-[400px]' : 'flex-1'}>
           <TopBar
-            onBack={coversForm ? () => setWantsPreview(false) : goBack}
+            onBack={coversForm ? closePreview : goBack}
             middle={coversForm && <AppText color="soft">{facts}</AppText>}
           />
           {coversForm ? (
