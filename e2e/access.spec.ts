@@ -33,7 +33,7 @@ function misfits(page: Page) {
         (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrollsSideways(element.parentElement));
       const shown = (selector: string) =>
         [...document.querySelectorAll<HTMLElement>(selector)].filter(
-          (element) => element.checkVisibility() && !element.closest('.ProseMirror'),
+          (element) => element.checkVisibility({ visibilityProperty: true }) && !element.closest('.ProseMirror'),
         );
 
       const cut = shown('[dir="auto"]:not(input, textarea)').filter((text) => {

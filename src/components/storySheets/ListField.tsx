@@ -6,6 +6,7 @@ import { TextInput, View } from 'react-native';
 
 import { AppText, TYPE_SCALE } from '@/components/ui/primitives/AppText';
 import { IconButton } from '@/components/ui/primitives/IconButton';
+import { fieldColors } from '@/theme/fieldColors';
 import { useTheme } from '@/theme/useTheme';
 
 interface Props {
@@ -17,7 +18,7 @@ interface Props {
 /** One line an item, and always an empty line after them for the next. Return moves on to it. */
 export function ListField({ label, items, onChange }: Props): ReactElement {
   const { t } = useTranslation('sheets');
-  const { colors, scheme } = useTheme();
+  const theme = useTheme();
   const inputs = useRef<(TextInput | null)[]>([]);
   const lines = [...items, ''];
   const save = (changed: string[]): void => onChange(dropRightWhile(changed, (line) => line === ''));
@@ -36,12 +37,10 @@ export function ListField({ label, items, onChange }: Props): ReactElement {
               aria-label={name}
               value={line}
               placeholder={isNext ? t('addListItem') : undefined}
-              placeholderTextColor={colors.muted}
-              selectionColor={colors.accent}
-              keyboardAppearance={scheme}
+              {...fieldColors(theme)}
               returnKeyType="next"
               blurOnSubmit={false}
-              style={[TYPE_SCALE.body, { flex: 1, minWidth: 0, minHeight: 46, fontSize: 16, color: colors.body }]}
+              style={[TYPE_SCALE.body, { flex: 1, minWidth: 0, minHeight: 46, fontSize: 16, color: theme.colors.body }]}
               onChangeText={(text) => save(lines.map((other, at) => (at === index ? text : other)))}
               onSubmitEditing={() => inputs.current[index + 1]?.focus()}
             />

@@ -1,3 +1,5 @@
+import { DEFAULT_FIELD_LABELS } from '@/core/model/defaultSheetTemplates';
+
 export const sheetsStrings = {
   newSheet: 'New sheet',
   newSheetOf: 'New {{template}} sheet',
@@ -35,24 +37,5 @@ export const sheetsStrings = {
     character: 'Character',
     setting: 'Setting',
   },
-  fields: {
-    premise: 'Premise',
-    incitingIncident: 'Inciting incident',
-    conflict: 'Conflict',
-    turningPoints: 'Turning points',
-    climax: 'Climax',
-    resolution: 'Resolution',
-    portrait: 'Portrait',
-    role: 'Role in the story',
-    age: 'Age',
-    appearance: 'Appearance',
-    goal: 'Goal',
-    traits: 'Traits',
-    backstory: 'Backstory',
-    picture: 'Picture',
-    period: 'Period',
-    description: 'Description',
-    details: 'Sights, sounds and smells',
-    events: 'What happens here',
-  },
+  fields: DEFAULT_FIELD_LABELS,
 } as const;
