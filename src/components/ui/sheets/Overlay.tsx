@@ -15,6 +15,8 @@ import { useTheme } from '@/theme/useTheme';
 
 const OPEN_MS = 160;
 const CLOSE_MS = 130;
+/** Even at -1, a browser would hand the scrim the focus that belongs to the first control. */
+const NEVER_FOCUSED = (Platform.OS === 'web' ? null : -1) as -1;
 
 interface OverlayControls {
   /** From 0, closed, to 1. */
@@ -89,7 +91,7 @@ export function Overlay(props: OverlayProps & { label: string; dims?: boolean })
           >
             <Pressable
               aria-hidden
-              tabIndex={-1}
+              tabIndex={NEVER_FOCUSED}
               disabled={closing !== undefined}
               style={{ flex: 1 }}
               onPress={dismiss}
