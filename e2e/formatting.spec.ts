@@ -45,7 +45,7 @@ test('each setting of a style reaches the editor and the PDF, and a reset takes 
   await chooseFromMenu(page, 'Style sheet');
   await row(page, 'Body').click();
 
-  await field(page, 'Left indent (in)').pressSequentially('55');
+  for (const typed of ['5', '55']) await field(page, 'Left indent (in)').fill(typed);
   await expect(page.getByRole('alert')).toHaveText('This leaves no room for text: a line needs at least 1 in.');
   await expect(button(page, 'Reset')).toBeDisabled();
   await field(page, 'Left indent (in)').fill('1');

@@ -1,6 +1,6 @@
 import { manuscript } from '@test/support/projects';
 
-import { drag, finger } from './support/drag';
+import { centreOf, drag, finger, glide, mouse } from './support/drag';
 import { actOn, answer, button, expectRows, field, goBack, heading, openScreen, row } from './support/outline';
 import { openProject } from './support/projects';
 import { shortBook, shortScript, stocked } from './support/stockedProject';
@@ -19,7 +19,13 @@ test('chapters are added, renamed, moved, deleted and restored', async ({ page }
   await expect(row(page, 'Ebb')).toBeInViewport();
 
   await actOn(page, 'Chapter 1', 'Rename');
+  // Selecting in the field is not a drag.
+  const name = await centreOf(field(page, 'Name'));
+  await mouse(page).down(name);
+  await glide(mouse(page), name, { ...name, y: name.y + 120 });
+  await mouse(page).up();
   await answer(page, 'Name', 'Low Water');
+  await expectRows(page, ['Low Water', 'Chapter 2', 'Chapter 3', 'Ebb']);
   await drag(await finger(page), row(page, 'Low Water'), row(page, 'Chapter 3'));
   await expectRows(page, ['Chapter 2', 'Chapter 3', 'Low Water', 'Ebb']);
   await actOn(page, 'Ebb', 'Move to…');
@@ -30,6 +36,7 @@ test('chapters are added, renamed, moved, deleted and restored', async ({ page }
   await expectRows(page, ['Ebb', 'Chapter 3', 'Low Water']);
   await button(page, 'Undo').click();
   await actOn(page, 'Chapter 3', 'Delete');
+  await expect(row(page, 'Chapter 3')).toBeHidden();
   await page.reload();
   await expectRows(page, ['Ebb', 'Chapter 2', 'Low Water']);
 

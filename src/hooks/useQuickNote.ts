@@ -46,7 +46,6 @@ export function useQuickNote(projectId?: string): () => void {
       const note = waiting ?? createNote(appEnvironment, project);
       if (!waiting) library.update(project.id, (current) => addDocuments(current, note));
       router.navigate(routes.write(project.id, note.id));
-      if (!projectId) showToast({ message: t('quickNote.filed', { title: project.title }) });
     };
     if (isStarting.current) return;
     isStarting.current = true;

@@ -23,7 +23,7 @@ export function RunningTextSample({ project, band, text }: Props): ReactElement 
   const { t } = useTranslation('formatting');
   const filled = RUNNING_TEXT_SLOTS.map((slot) => fillSlot(text[slot], project).join(SAMPLE_PAGE));
   // Sides of equal width keep the centre in the centre.
-  const side = filled[1] === '' ? 'shrink' : 'grow basis-1/4';
+  const side = filled[1] === '' ? '' : 'grow basis-1/4';
 
   return (
     <View
@@ -37,8 +37,7 @@ export function RunningTextSample({ project, band, text }: Props): ReactElement 
             key={slot}
             kind="detail"
             color="body"
-            numberOfLines={3}
-            className={slot === 'center' ? 'shrink' : side}
+            className={`min-w-0 shrink ${slot === 'center' ? '' : side}`}
             style={{ textAlign: slot }}
           >
             {filled[index]}

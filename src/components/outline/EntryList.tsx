@@ -72,6 +72,7 @@ export function EntryList({ rows, header, addedKey }: Props): ReactElement {
         groupOf={groupOf}
         typeOf={typeOf}
         renderItem={renderRow}
+        isLocked={rows.some((row) => row.key === renamingKey)}
         onMove={move}
         header={<View className="px-1.5 pb-2">{header}</View>}
         paddingHorizontal={CARD_GUTTER}

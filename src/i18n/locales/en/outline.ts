@@ -46,7 +46,6 @@ export const outlineStrings = {
   quickNote: {
     label: 'Quick note',
     project: 'Notes',
-    filed: 'New note in “{{title}}”',
   },
   image: {
     denied: 'Foolscap is not allowed to open your photos.',

@@ -49,7 +49,6 @@ export const outlineStrings: Translation<typeof english> = {
   quickNote: {
     label: 'Nota rápida',
     project: 'Notas',
-    filed: 'Nueva nota en «{{title}}»',
   },
   image: {
     denied: 'Foolscap no tiene permiso para abrir tus fotos.',

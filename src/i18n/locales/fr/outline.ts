@@ -49,7 +49,6 @@ export const outlineStrings: Translation<typeof english> = {
   quickNote: {
     label: 'Note rapide',
     project: 'Notes',
-    filed: 'Nouvelle note dans « {{title}} »',
   },
   image: {
     denied: 'Foolscap n’est pas autorisé à ouvrir vos photos.',
