@@ -33,16 +33,18 @@ export function ToastHost(): ReactElement {
     <View
       role="status"
       pointerEvents="box-none"
-      className="absolute inset-x-0 items-center px-4"
+      className="absolute inset-x-0 flex-row justify-center px-4"
       style={{ top: insets.top + 56 }}
     >
       {toast && (
         <View
           pointerEvents={toast.action ? 'auto' : 'none'}
-          className="min-h-12 max-w-[480px] flex-row items-center rounded-2xl border border-outline bg-raised px-1"
+          className="min-h-12 max-w-[480px] shrink flex-row items-center rounded-2xl border border-outline bg-raised px-1"
           style={{ boxShadow: shadows.floating }}
         >
-          <AppText className="shrink px-3 py-2">{toast.message}</AppText>
+          <AppText numberOfLines={5} className="shrink px-3 py-2">
+            {toast.message}
+          </AppText>
           {toast.action && <Button keepsFocus look="plain" label={toast.action.label} onPress={act} />}
         </View>
       )}
