@@ -103,5 +103,9 @@ test('finds either author in the text and the title of an anonymous export only'
     ['author-named', 'For ADA QUILL.', 1],
     ['author-named', 'Núñez’s boat.', 2],
   ]);
-  expect(check(anonymous(manuscript([lines])))).toEqual([]);
+  expect(summary(anonymous(manuscript([lines])))).toEqual([['author-unknown', '', 'title']]);
+});
+
+test('finds a chapter that would print as its heading alone', () => {
+  expect(summary(manuscript([['Oak.'], [' ', ''], ['Ash.']]))).toEqual([['empty-chapter', 'Chapter 2', 0]]);
 });

@@ -2,6 +2,7 @@ import { anchorsOf } from '../model/comments';
 import type { Document } from '../model/document';
 import { isPrinted } from '../model/elements';
 import { plainText } from '../model/paragraph';
+import { lastNameOf } from '../model/printed';
 import type { Project } from '../model/project';
 import { anonymize } from './anonymize';
 import { authorPatterns } from './authorName';
@@ -21,6 +22,11 @@ function emptyHeadings({ id: documentId, paragraphs }: Document): Finding[] {
   );
 }
 
+function emptyChapter({ id: documentId, title, printsTitle, paragraphs }: Document): Finding[] {
+  const isEmpty = printsTitle && paragraphs.every((line) => !line.imageId && plainText(line).trim() === '');
+  return isEmpty ? [{ kind: 'empty-chapter', text: title, at: { documentId, place: { paragraph: 0 } } }] : [];
+}
+
 function openComments({ id: documentId, paragraphs, comments }: Document): Finding[] {
   return comments
     .filter(({ resolved }) => !resolved)
@@ -31,6 +37,8 @@ function openComments({ id: documentId, paragraphs, comments }: Document): Findi
 }
 
 function authorMentions(project: Project, documents: readonly Document[]): Finding[] {
+  // An imported text may well name an author whom the project does not know.
+  if (lastNameOf(project) === '') return [{ kind: 'author-unknown', text: '', at: 'title' }];
   const kind = 'author-named';
   const name = authorPatterns(project).any;
   const { title, shortTitle, titlePage } = anonymize({ ...project, documents: [] });
@@ -63,6 +71,7 @@ export function checkBeforeSending(project: Project, documents: readonly Documen
     ...(project.exportOptions.anonymous ? authorMentions(project, documents) : []),
     ...scripts.flatMap((script) => speechFindings(script, project.styleSheet)),
     ...story.flatMap(emptyHeadings),
+    ...story.flatMap(emptyChapter),
     ...similarNameFindings(scripts),
     ...templateFindings(project, story),
     ...documents.flatMap(openComments),

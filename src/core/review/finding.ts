@@ -2,9 +2,11 @@ import type { Place } from '../model/place';
 
 export const FINDING_KINDS = [
   'author-named',
+  'author-unknown',
   'cue-without-speech',
   'speech-without-cue',
   'empty-heading',
+  'empty-chapter',
   'similar-names',
   'off-template',
   'open-comment',
