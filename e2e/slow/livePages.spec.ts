@@ -85,6 +85,7 @@ if (hasCorpus) {
     page,
   }) => {
     await openDocument(page, bigFish());
+    await expect(editor(page).locator('.undrawn')).toHaveCount(0);
     const edits = fc.sample(fc.tuple(fc.nat(), fc.nat(), fc.constantFrom(...EDITS)), {
       seed: 8,
       numRuns: 60,
@@ -130,6 +131,7 @@ if (hasCorpus) {
     const project = bigFish();
     await openDocument(page, project);
     await status(page).waitFor();
+    await expect(editor(page).locator('.undrawn')).toHaveCount(0);
     await page.addStyleTag({ content: '[data-group] { content-visibility: visible !important }' });
     await page.evaluate(() => document.fonts.ready);
     const shown = new Set((await linesOnScreen(page)).map(letters));

@@ -31,7 +31,7 @@ export type ToggledAttribute = 'dual' | 'centered' | 'pageBreak';
 
 /** What keys, the bar and the menus can all ask for. */
 export type EditorCommand =
-  | { readonly name: 'undo' | 'redo' | 'sceneBreak' }
+  | { readonly name: 'undo' | 'redo' | 'sceneBreak' | 'deselect' }
   | { readonly name: 'cycle'; readonly step: 1 | -1 }
   | { readonly name: 'setStyle'; readonly style: string }
   | { readonly name: 'toggleMark'; readonly mark: ToggledMark }

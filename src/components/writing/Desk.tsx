@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '@/components/ui/layout/Screen';
@@ -8,7 +8,6 @@ import { TopBar } from '@/components/ui/layout/TopBar';
 import type { Place } from '@/core/model/place';
 import type { Request } from '@/editor/protocol';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
-import { useIsWide } from '@/hooks/useIsWide';
 import { useLibrary } from '@/hooks/useLibrary';
 import { useProjectId } from '@/hooks/useProjectId';
 import { useKeyboardHeight } from '@/platform/useKeyboardHeight';
@@ -29,6 +28,8 @@ import { WritingHeader } from './WritingHeader';
 
 /** Anything lower is the strip that a tablet shows for a hardware keyboard. */
 const LOWEST_KEYBOARD = 120;
+/** A phone on its side has the width for a column too, and no height for a sheet. */
+const SIDE_PANEL_FROM = 640;
 
 /** The text with everything around it. Panels and the search stay open from one chapter to the next. */
 export function Desk({ documentId, place }: { documentId: string; place?: Place }): ReactElement {
@@ -42,7 +43,7 @@ export function Desk({ documentId, place }: { documentId: string; place?: Place 
   const [coveredHeight, setCoveredHeight] = useState(0);
   const keyboardHeight = useKeyboardHeight();
   const { bottom } = useSafeAreaInsets();
-  const placement = useIsWide() ? 'side' : 'sheet';
+  const placement = useWindowDimensions().width >= SIDE_PANEL_FROM ? 'side' : 'sheet';
   const writing = useWritingApi(session, { placement, keyboardUp: keyboardHeight > LOWEST_KEYBOARD, setCoveredHeight });
   const pages = useLivePages(session);
   // The text is drawn first, and its controls in the frames after.

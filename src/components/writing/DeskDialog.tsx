@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { CommentComposer } from '@/components/comments/CommentComposer';
+import { focusLater } from '@/platform/focusLater';
 
 import { FormatSheet } from './bar/FormatSheet';
 import { NavigatorSheet } from './navigator/NavigatorSheet';
@@ -22,11 +23,16 @@ export function DeskDialog({ dialog, pages, onClose }: Props): ReactElement {
     onClose();
     session.focus();
   };
+  // Once the comment has read the selection, the next key must not replace its words.
+  const leaveComment = (): void => {
+    focusLater(() => session.run({ name: 'deselect' }));
+    backToText();
+  };
   switch (dialog) {
     case 'format':
       return <FormatSheet onClose={backToText} />;
     case 'comment':
-      return <CommentComposer onClose={backToText} />;
+      return <CommentComposer onClose={leaveComment} />;
     case 'rename':
       return <RenameSheet onClose={onClose} />;
     case 'textSize':

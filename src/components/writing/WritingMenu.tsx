@@ -16,6 +16,7 @@ import { CornerMenu } from '@/components/ui/layout/CornerMenu';
 import { routes } from '@/constants/routes';
 import { storyDocuments } from '@/core/model/documents';
 
+import { isSoleScript } from './soleScript';
 import type { Tools } from './tools';
 import { useLayoutItems } from './useLayoutItems';
 import { useOpenDocument } from './useOpenDocument';
@@ -34,6 +35,7 @@ export function WritingMenu({ tools: { openDialog, openFind, togglePanel, visit 
   const { projectId, documentId, link } = useSession();
   const { openDocument, keyboardUp } = useWriting();
   const kind = useOpenDocument((document) => document.kind);
+  const hasProjectTitle = useOpenDocument(isSoleScript);
   const previousId = useNeighbourId(-1);
   const nextId = useNeighbourId(1);
   const layoutItems = useLayoutItems();
@@ -55,7 +57,7 @@ export function WritingMenu({ tools: { openDialog, openFind, togglePanel, visit 
           !!nextId && { label: t(`next.${unit}`), glyph: NextGlyph, onPress: () => openDocument(nextId) },
           ...layoutItems,
           { label: t('textSize'), glyph: TextSizeGlyph, onPress: () => openDialog('textSize') },
-          { label: t('common:rename'), glyph: RenameGlyph, onPress: () => openDialog('rename') },
+          !hasProjectTitle && { label: t('common:rename'), glyph: RenameGlyph, onPress: () => openDialog('rename') },
           {
             label: t('formatting:runningText'),
             glyph: RunningTextGlyph,

@@ -1,8 +1,9 @@
 import { redo, undo } from 'prosemirror-history';
-import type { Command } from 'prosemirror-state';
+import { Selection, type Command } from 'prosemirror-state';
 
 import { acceptSuggestion } from '../input/completion';
 import type { EditorCommand } from '../protocol';
+import { command } from './command';
 import { cycleElement, setStyle } from './elements';
 import { setMark, toggleAttribute, toggleMark } from './formatting';
 import { insertImage, insertSceneBreak } from './inserting';
@@ -15,6 +16,8 @@ export function commandFor(asked: EditorCommand): Command {
       return redo;
     case 'sceneBreak':
       return insertSceneBreak;
+    case 'deselect':
+      return command((tr) => void tr.setSelection(Selection.near(tr.selection.$to)));
     case 'cycle':
       return cycleElement(asked.step);
     case 'setStyle':

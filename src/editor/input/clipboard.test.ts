@@ -18,6 +18,10 @@ test('pasted lines are paragraphs, and join the text around the caret', () => {
   expect(editorOn(['character: |']).run(pasteText('Al\nGo.')).lines).toEqual(['character: Al', 'dialogue: Go.|']);
 });
 
+test('control characters are dropped, and a form feed ends a paragraph', () => {
+  expect(editorOn(['action: |']).run(pasteText('a\0b\fc\td')).lines).toEqual(['action: ab', 'action: c\td|']);
+});
+
 test('Fountain becomes elements in a script, and stays text in prose', () => {
   const fountain = pasteText('EXT. PIER - DAWN\n\nIRIS\n(low)\nCast off.');
   expect(

@@ -119,6 +119,10 @@ describe('commands', () => {
     expect(editorOn(['shot: Tide|']).press(`Mod-${number}`).lines).toEqual([`${style}: Tide|`]);
   });
 
+  test('redo with nothing left to redo does nothing', () => {
+    expect(editorOn(['action: |']).type('Rain').press('Shift-Mod-z').lines).toEqual(['action: Rain|']);
+  });
+
   test('emphasis applies to the selection, or to what is typed next', () => {
     const editor = editorOn(['action: |Low| tide']).press('Mod-b', 'Mod-End', 'Mod-i', 'Mod-u').type('!');
     expect(editor.paragraphs[0].runs).toEqual([

@@ -29,6 +29,9 @@ const selectAll: Command = (state, dispatch) => {
   return true;
 };
 
+/** Left unhandled, Shift-Mod-Z would be tried again without its Shift, and undo. */
+const redoOrRest = chainCommands(redo, () => true);
+
 const sameFor = (names: string[], run: Command): Record<string, Command> =>
   Object.fromEntries(names.map((name) => [name, run]));
 
@@ -58,7 +61,7 @@ export function keys(send: Send): Plugin {
     'Mod-i': toggleMark('italic'),
     'Mod-u': toggleMark('underline'),
     'Mod-z': undo,
-    ...sameFor(['Shift-Mod-z', 'Mod-y'], redo),
+    ...sameFor(['Shift-Mod-z', 'Mod-y'], redoOrRest),
     'Mod-a': selectAll,
     'Mod-f': ask('find'),
     'Mod-g': ask('goToPage'),

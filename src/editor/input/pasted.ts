@@ -12,6 +12,14 @@ import { sceneIdsIn } from '../document/repair';
 import { attrsOf, createBlock, schema } from '../document/schema';
 import { isScript, settingOf } from '../setting';
 
+const OTHER_LINE_ENDS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+const UNSEEN_CONTROLS = /(?![\t\n])\p{Cc}/gu;
+
+/** Text from a PDF or a terminal has line ends and control characters that no page can show. */
+function cleaned(text: string, lineEnd: string = '\n'): string {
+  return text.replace(OTHER_LINE_ENDS, lineEnd).replace(UNSEEN_CONTROLS, '');
+}
+
 function blocksIn({ content }: Slice): Node[] {
   if (content.firstChild?.isInline) return [createBlock('', undefined, content)];
   const blocks: Node[] = [];
@@ -25,20 +33,22 @@ function blocksIn({ content }: Slice): Node[] {
 
 /** Text is Fountain if it has lines and some element besides action. */
 function fountainBlocks(text: string): Node[] | undefined {
-  const paragraphs = /[\r\n]/.test(text.trim()) ? parseFountain(text) : [];
+  const paragraphs = text.trim().includes('\n') ? parseFountain(text) : [];
   return paragraphs.some(({ style }) => style !== 'action') ? paragraphs.map(toBlock) : undefined;
 }
 
 /** One paragraph a line. Blank lines only separate paragraphs, since the style sheet does the spacing. */
 export function plainBlocks(text: string): Node[] {
-  return text.split(/(?:\r\n?|[\n\u2029])(?:[ \t]*(?:\r\n?|\n))*/).map((line) => toBlock(createParagraph('', line)));
+  return cleaned(text)
+    .split(/\n(?:[ \t]*\n)*/)
+    .map((line) => toBlock(createParagraph('', line)));
 }
 
 /** What the clipboard holds: the editor's own elements, else Fountain in a script, else paragraphs with no style. */
 export function pastedBlocks(state: EditorState, slice: Slice, text: string): Node[] {
   const blocks = blocksIn(slice);
   const isOwn = blocks.some((block) => attrsOf(block).style !== '');
-  return (!isOwn && isScript(state) && fountainBlocks(text)) || blocks;
+  return (!isOwn && isScript(state) && fountainBlocks(cleaned(text))) || blocks;
 }
 
 /**
@@ -59,9 +69,12 @@ export function fitted(state: EditorState, doc: Node, blocks: readonly Node[]): 
     const { style, attributes } = attrsOf(block);
     if (!block.isTextblock && !images.some(({ id }) => id === attributes.imageId)) return [];
     const { id, sceneNumber: _number, ...unlinked } = attributes;
-    const inline = block.children.map((child) =>
-      child.mark(child.marks.filter(({ type, attrs }) => type !== schema.marks.comment || isFree(attrs.id))),
-    );
+    const inline = block.children.flatMap((child) => {
+      const marks = child.marks.filter(({ type, attrs }) => type !== schema.marks.comment || isFree(attrs.id));
+      if (!child.isText) return child.mark(marks);
+      const text = cleaned(child.text!, ' ');
+      return text === '' ? [] : schema.text(text, marks);
+    });
     const fallback = index === 0 ? hostStyle.key : laterStyle;
     const kept = id !== undefined && takenIds.has(id) ? unlinked : attributes;
     return createBlock(styleKeys.has(style) ? style : fallback, kept, Fragment.fromArray(inline));

@@ -23,6 +23,15 @@ function opens(before: string, pair: string): boolean {
   return BEFORE_OPENING.test(before) || (/[—–]$/.test(before) && !isInside(before, pair));
 }
 
+const ELISION = /‘(?:\d\ds?|[Tt]is|[Tt]was|em|cause|till?|n|bout)$/;
+const LONGEST_ELISION = 6;
+
+/** In ’90s or ’tis the mark is an apostrophe, which shows only once the character at `at` ends the word. */
+export function elisionBefore(text: string, at: number): number | undefined {
+  const found = /[\p{L}\p{N}]/u.test(text[at]) ? null : ELISION.exec(text.slice(Math.max(at - LONGEST_ELISION, 0), at));
+  return found ? at - found[0].length : undefined;
+}
+
 /** The typographer's form of the character at `at`, if it has one. */
 export function swapAt(text: string, at: number, language: Language): Swap | undefined {
   const before = text.slice(0, at);

@@ -29,10 +29,23 @@ describe('element shortcuts', () => {
   });
 });
 
+test('FADE IN: on the heading that opens a new script is not a scene', () => {
+  const editor = editorOn(['scene-heading: |']).type('fade in:');
+  expect(editor.lines).toEqual(['action: FADE IN:|']);
+  expect(editor.press('Mod-z').lines).toEqual(['scene-heading: fade in:|']);
+});
+
+test('a bracket on the line after Dialogue goes on with the speech', () => {
+  const editor = editorOn(['dialogue: Hello.|']).press('Enter').type('(beat)').press('Enter');
+  expect(editor.lines).toEqual(['dialogue: Hello.', 'parenthetical: (beat)', 'dialogue: |']);
+  expect(editorOn(['action: Rain.|']).press('Enter').type('(').lines.pop()).toBe('action: (|');
+});
+
 describe('punctuation in prose', () => {
   test.each([
     ['en', `"It's late--" she said, 'so--go.'`, '“It’s late—” she said, ‘so—go.’'],
     ['en', `He stopped--"Wait."`, 'He stopped—“Wait.”'],
+    ['en', `'Tis the '90s, rock 'n' roll, 'emma'.`, '’Tis the ’90s, rock ’n’ roll, ‘emma’.'],
     ['fr', `" C'est tard " et "oui"`, '«\u00a0C’est tard\u00a0» et «\u00a0oui\u00a0»'],
     ['es', '--Dijo "¿ya?"', '—Dijo «¿ya?»'],
   ] as const)('%s: %s', (language, typed, shown) => {

@@ -102,6 +102,10 @@
   text-indent: calc(var(--first) * var(--inch));
 }
 
+.foolscap-editor p[data-page-break] {
+  --gap: 44px;
+}
+
 .foolscap-editor [data-group]:first-child > :first-child {
   --gap: var(--blank-line);
 }
@@ -199,7 +203,7 @@
 
 .foolscap-editor [data-page-break]::before {
   content: var(--page-break-label);
-  margin-top: -13px;
+  margin-top: -18px;
   padding-left: var(--left-margin);
   text-align: left;
 }

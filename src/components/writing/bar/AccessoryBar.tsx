@@ -51,7 +51,9 @@ export function AccessoryBar({ tools }: { tools: Tools }): ReactElement {
           <ToolButtons tools={tools} isScript={isScript} />
         </ScrollView>
         {keyboardUp && (
-          <IconButton label={t('hideKeyboard')} glyph={HideGlyph} onPress={() => link.send({ type: 'blur' })} />
+          <View className="border-l border-edge">
+            <IconButton label={t('hideKeyboard')} glyph={HideGlyph} onPress={() => link.send({ type: 'blur' })} />
+          </View>
         )}
       </View>
     </View>

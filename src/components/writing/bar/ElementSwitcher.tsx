@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { AppText } from '@/components/ui/primitives/AppText';
 import { Touchable } from '@/components/ui/primitives/Touchable';
@@ -22,7 +22,15 @@ export function ElementSwitcher({ fullNames }: { fullNames: boolean }): ReactEle
   };
 
   return (
-    <View role="radiogroup" aria-label={t('element')} className="flex-row px-1">
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={t('element')}
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      style={{ flexGrow: 0, flexShrink: 0 }}
+      contentContainerClassName="grow px-1"
+    >
       {ELEMENT_CYCLE.map((style) => {
         const name = t(`common:styles.${style}`);
         const isOn = style === current;
@@ -33,7 +41,7 @@ export function ElementSwitcher({ fullNames }: { fullNames: boolean }): ReactEle
             role="radio"
             aria-label={name}
             aria-checked={isOn}
-            className="shrink grow justify-center"
+            className="grow justify-center"
             onPress={() => choose(style)}
           >
             <View
@@ -53,6 +61,6 @@ export function ElementSwitcher({ fullNames }: { fullNames: boolean }): ReactEle
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }

@@ -11,10 +11,10 @@ import { Button } from '@/components/ui/primitives/Button';
 import { Chip } from '@/components/ui/primitives/Chip';
 import { IconButton } from '@/components/ui/primitives/IconButton';
 import type { Replacement } from '@/core/editing/replace';
-import { useIsWide } from '@/hooks/useIsWide';
 import { focusLater } from '@/platform/focusLater';
 
 import { useSession } from '../useSession';
+import { useWriting } from '../useWriting';
 import { FindField } from './FindField';
 import { useSearch, type SearchTerms } from './useSearch';
 
@@ -34,7 +34,7 @@ export function FindBar({ openings, onClose }: Props): ReactElement {
   const [replacement, setReplacement] = useState<Replacement>({ text: '', keepCase: true });
   const search = useSearch(terms);
   const field = useRef<TextInput>(null);
-  const isWide = useIsWide();
+  const isWide = useWriting().placement === 'side';
   const isFruitless = search.count === 0;
 
   useEffect(() => focusLater(() => field.current?.focus()), [openings]);

@@ -11,6 +11,7 @@ import { documentTitle } from '@/core/model/documentTitle';
 import type { TextPoint } from '@/core/model/place';
 import type { Pagination } from '@/core/pages/paginate';
 
+import { isSoleScript } from '../soleScript';
 import type { LivePagesStore } from '../useLivePages';
 import { useOpenDocument } from '../useOpenDocument';
 import { useSession } from '../useSession';
@@ -30,7 +31,9 @@ export function PlaceButton({ pages, onPress }: { pages: LivePagesStore; onPress
   const { state, documentId } = useSession();
   const { pagination, words } = useStore(pages);
   const page = useStore(state, (caret) => (pagination ? pageAt(pagination, documentId, caret) : 1));
-  const title = useOpenDocument((document) => documentTitle(document, t('outline:untitledNote')));
+  const title = useOpenDocument((document, project) =>
+    isSoleScript(document, project) ? project.title : documentTitle(document, t('outline:untitledNote')),
+  );
   const facts =
     pagination && `${t('pageOf', { page, total: pagination.pageCount })} · ${t('common:words', { count: words })}`;
 
