@@ -21,6 +21,8 @@ export const SHARED_ATTRIBUTES = [
   'level',
 ] as const;
 
+const TYPED_SCENE_BREAK = /^\s*(?:#|\* ?\* ?\*)\s*$/;
+
 function isAtEnd({ parent, parentOffset }: ResolvedPos): boolean {
   const rest = parent.textContent.slice(parentOffset);
   return rest === '' || (rest === ')' && attrsOf(parent).style === 'parenthetical');
@@ -45,7 +47,11 @@ export const newParagraph = command((tr, state) => {
   const { $from } = tr.selection;
   const { style, attributes } = attrsOf($from.parent);
   if ($from.parent.content.size === 0 && isScript(state)) return hadSelection || restyle(tr, cycledElement(style));
-  if (isAtEnd($from)) {
+  if (style === 'body' && isAtEnd($from) && TYPED_SCENE_BREAK.test($from.parent.textContent)) {
+    restyle(tr, 'scene-break');
+    openLineAt(tr, $from.after(), style);
+    tr.delete($from.start(), $from.end());
+  } else if (isAtEnd($from)) {
     const next = findStyle(sheet, findStyle(sheet, style).nextStyleKey).key;
     openLineAt(tr, $from.after(), next);
     // A chosen font, size or colour goes on to the next line. Emphasis ends with its paragraph.

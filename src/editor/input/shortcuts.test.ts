@@ -41,6 +41,12 @@ test('a bracket on the line after Dialogue goes on with the speech', () => {
   expect(editorOn(['action: Rain.|']).press('Enter').type('(').lines.pop()).toBe('action: (|');
 });
 
+test.each(['#', '***', '* * *'])('in prose, %s and Return make a scene break, and one undo takes that back', (mark) => {
+  const editor = editorOn(['body: |'], testSetting('manuscript')).type(mark).press('Enter');
+  expect(editor.lines).toEqual(['scene-break: ', 'body: |']);
+  expect(editor.press('Mod-z').lines).toEqual([`body: ${mark}|`]);
+});
+
 describe('punctuation in prose', () => {
   test.each([
     ['en', `"It's late--" she said, 'so--go.'`, '“It’s late—” she said, ‘so—go.’'],
