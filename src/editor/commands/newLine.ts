@@ -2,6 +2,7 @@ import pick from 'lodash/pick';
 import type { ResolvedPos } from 'prosemirror-model';
 import { NodeSelection, TextSelection, type Transaction } from 'prosemirror-state';
 
+import { isSceneBreak } from '@/core/formats/text/chapterHeadings';
 import { cycledElement } from '@/core/model/elements';
 import { findStyle } from '@/core/model/styles';
 
@@ -20,8 +21,6 @@ export const SHARED_ATTRIBUTES = [
   'keepCase',
   'level',
 ] as const;
-
-const TYPED_SCENE_BREAK = /^\s*(?:#|\* ?\* ?\*)\s*$/;
 
 function isAtEnd({ parent, parentOffset }: ResolvedPos): boolean {
   const rest = parent.textContent.slice(parentOffset);
@@ -47,7 +46,7 @@ export const newParagraph = command((tr, state) => {
   const { $from } = tr.selection;
   const { style, attributes } = attrsOf($from.parent);
   if ($from.parent.content.size === 0 && isScript(state)) return hadSelection || restyle(tr, cycledElement(style));
-  if (style === 'body' && isAtEnd($from) && TYPED_SCENE_BREAK.test($from.parent.textContent)) {
+  if (style === 'body' && isAtEnd($from) && isSceneBreak($from.parent.textContent)) {
     restyle(tr, 'scene-break');
     openLineAt(tr, $from.after(), style);
     tr.delete($from.start(), $from.end());
