@@ -83,9 +83,9 @@ test('a custom template is built and changed, and its sheet follows', async ({ p
   await expect(button(page, /^Edit the /)).toHaveCount(4);
 });
 
-/** A bitmap has no compression, so a plain one passes 10 MB. */
+/** A grey bitmap, padded to just over 10 MB. */
 function bitmap(width: number, height: number) {
-  const file = Buffer.alloc(54 + width * height * 3, 0x80).fill(0, 0, 54);
+  const file = Buffer.alloc(10 * 1024 * 1024 + 1, 0x80).fill(0, 0, 54);
   file.write('BM');
   [file.length, 0, 54, 40, width, height, 0x180001].forEach((value, index) => file.writeUInt32LE(value, 2 + index * 4));
   return file;
@@ -119,13 +119,13 @@ test('an image is stored upright, downscaled when over 10 MB, and refused when u
 
   await choose('sideways.jpg', 'image/jpeg', await sidewaysPhoto(page));
   await expect.poll(stored).toEqual(['data:image/jpeg', 40, 60]);
-  await choose('large.bmp', 'image/bmp', bitmap(3200, 1100));
-  await expect.poll(stored).toEqual(['data:image/png', 2048, 704]);
+  await choose('large.bmp', 'image/bmp', bitmap(3200, 200));
+  await expect.poll(stored).toEqual(['data:image/png', 2048, 128]);
 
   await choose('broken.png', 'image/png', Buffer.from('not an image'));
   await expect(page.getByRole('status')).toContainText('Could not read this image.');
   await page.reload();
-  await expect.poll(stored).toEqual(['data:image/png', 2048, 704]);
+  await expect.poll(stored).toEqual(['data:image/png', 2048, 128]);
   await button(page, 'Remove image').click();
   await expect(portrait).toHaveCount(0);
 });

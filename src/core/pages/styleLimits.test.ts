@@ -1,8 +1,9 @@
 import { manuscript, screenplay } from '@test/support/projects';
 
 import { findStyle } from '../model/styles';
-import { measureProblem, parseMeasure, STYLE_MEASURES } from './styleLimits';
+import { measureProblem, parseMeasure } from './styleLimits';
 
+const MEASURES = ['sizePt', 'leftIndentIn', 'rightIndentIn', 'firstLineIndentIn', 'spaceBeforeLines', 'lineSpacing'];
 const book = manuscript([['']]);
 const body = findStyle(book.styleSheet, 'body');
 
@@ -40,7 +41,7 @@ test('large type needs a wider line', () => {
 test('every built-in style is within the limits', () => {
   const problems = [book, screenplay([])].flatMap((project) =>
     project.styleSheet.styles.flatMap((style) =>
-      STYLE_MEASURES.flatMap((measure) => measureProblem(project, style, measure, style[measure]) ?? []),
+      MEASURES.flatMap((measure) => measureProblem(project, style, measure, style[measure]) ?? []),
     ),
   );
   expect(problems).toEqual([]);

@@ -2,15 +2,8 @@ import type { Project } from '../model/project';
 import type { ParagraphStyle } from '../model/styles';
 import { frameOf, POINTS_PER_INCH, SLACK } from './geometry';
 
-export const STYLE_MEASURES = [
-  'sizePt',
-  'leftIndentIn',
-  'rightIndentIn',
-  'firstLineIndentIn',
-  'spaceBeforeLines',
-  'lineSpacing',
-] as const;
-export type StyleMeasure = (typeof STYLE_MEASURES)[number];
+export type StyleMeasure =
+  'sizePt' | 'leftIndentIn' | 'rightIndentIn' | 'firstLineIndentIn' | 'spaceBeforeLines' | 'lineSpacing';
 
 /** Indents have no range of their own: the paper limits them. */
 const RANGES: Partial<Record<StyleMeasure, { readonly least: number; readonly most: number }>> = {
