@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { plannedScript } from '@test/support/boards';
+import { longBoard, plannedScript } from '@test/support/boards';
 
 import { cardNamed, cardTitles } from './support/corkboard';
 import { drag, finger, mouse } from './support/drag';
@@ -64,6 +64,18 @@ test('acceptance 5: Cards shows the cards beside or under the text @tablet', asy
 
   await panel(page).getByRole('button', { name: 'Close' }).click();
   await expect(panel(page)).toBeHidden();
+});
+
+test('on a long board the current card is in view, on opening and as the caret moves', async ({ page }) => {
+  await openDocument(page, longBoard(60));
+  await page.keyboard.press('ControlOrMeta+End');
+  await page.getByRole('button', { name: 'Cards', exact: true }).click();
+  await expect(cardNamed(page, 'Beat 60')).toBeInViewport({ ratio: 0.9 });
+  await editor(page).getByText('60 boats').last().click();
+  await page.keyboard.press('ControlOrMeta+Home');
+  await expect(cardNamed(page, 'Beat 1')).toBeInViewport({ ratio: 0.9 });
+  await page.keyboard.press('ControlOrMeta+End');
+  await expect(cardNamed(page, 'Beat 60')).toBeInViewport({ ratio: 0.9 });
 });
 
 test('a link survives Tab, cut, undo, paste and a restart', async ({ page }) => {

@@ -27,14 +27,13 @@ const LONG_TITLE = 24;
 const WASH_ALPHA = { dark: '14', light: '0c' };
 
 export const CardFace = memo(function CardFace(props: Props): ReactElement {
-  const { card, number, colorName, isLinked, measures, actions, onPress, height, isCurrent } = props;
+  const { card, number, colorName, isLinked, page, length, actions, onPress, height, isCurrent } = props;
   const { t } = useTranslation('cards');
   const { colors, cardColors, scheme } = useTheme();
   const tint = cardColors[card.color];
   const hasSummary = card.summary !== '';
   const isLong = card.title.length > LONG_TITLE;
-  const summaryLines = isLong && height ? 2 : 3;
-  const footer = [isCurrent && t('current'), isLinked ? measures : t('notWritten')].filter(Boolean).join(' · ');
+  const footer = [isCurrent && t('current'), isLinked ? page : t('notWritten')].filter(Boolean).join(' · ');
   return (
     <View style={styles.cell}>
       <NotebookCard
@@ -46,7 +45,7 @@ export const CardFace = memo(function CardFace(props: Props): ReactElement {
           <View style={[styles.bar, { backgroundColor: tint }]} />
         </View>
         <Touchable
-          aria-label={[card.title, colorName, footer, card.summary].filter(Boolean).join(', ')}
+          aria-label={[card.title, colorName, footer, length, card.summary].filter(Boolean).join(', ')}
           aria-current={isCurrent}
           style={styles.face}
           onPress={() => onPress(card)}
@@ -58,23 +57,23 @@ export const CardFace = memo(function CardFace(props: Props): ReactElement {
             kind="card"
             color="heading"
             testID="card-title"
-            numberOfLines={hasSummary ? 2 + (isLong ? 1 : 0) : 5}
+            numberOfLines={hasSummary ? 2 + (isLong ? 1 : 0) : 4}
             style={[styles.title, isLong && styles.longTitle]}
           >
             {card.title}
           </AppText>
           <View style={[styles.rule, { backgroundColor: `${tint}66` }]} />
-          <AppText
-            kind="detail"
-            color="soft"
-            numberOfLines={isCurrent ? undefined : summaryLines}
-            style={styles.summary}
-          >
+          <AppText kind="detail" color="soft" numberOfLines={isCurrent ? undefined : 4} style={styles.summary}>
             {card.summary}
           </AppText>
-          <AppText kind="detail" color={isLinked ? 'accent' : 'muted'} numberOfLines={1} style={styles.footer}>
-            {footer}
-          </AppText>
+          <View style={styles.footer}>
+            <AppText kind="detail" color={isLinked ? 'accent' : 'muted'} numberOfLines={1}>
+              {footer}
+            </AppText>
+            <AppText kind="detail" color="accent" numberOfLines={1}>
+              {length}
+            </AppText>
+          </View>
         </Touchable>
         <View style={styles.menu}>
           <CardMenu card={card} isLinked={isLinked} actions={actions} />
@@ -90,11 +89,12 @@ const styles = StyleSheet.create({
   wash: { position: 'absolute', inset: 0, borderRadius: 15, overflow: 'hidden' },
   bar: { height: 7 },
   face: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 14, paddingTop: 18, paddingBottom: 12, borderRadius: 15 },
-  caption: { marginRight: 28, fontSize: 11 },
-  title: { fontSize: 17, lineHeight: 21, marginTop: 7, flexShrink: 0 },
-  longTitle: { fontSize: 15, lineHeight: 19 },
+  caption: { flexShrink: 0, marginRight: 28, fontSize: 11 },
+  title: { fontSize: 17, lineHeight: 20, marginTop: 7, flexShrink: 0 },
+  longTitle: { fontSize: 15 },
   rule: { height: 1, marginTop: 3 },
-  summary: { flexGrow: 0, flexShrink: 1, marginTop: 6, marginBottom: 'auto', fontSize: 12.5 },
-  footer: { marginTop: 4, flexShrink: 0 },
+  // The line heights are such that the room under any title holds whole lines of summary.
+  summary: { flexShrink: 1, minHeight: 0, marginTop: 6, marginBottom: 'auto', fontSize: 12.5 },
+  footer: { flexDirection: 'row', justifyContent: 'space-between', gap: 8, marginTop: 8, minHeight: 17, flexShrink: 0 },
   menu: { position: 'absolute', top: 4, right: 0 },
 });

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -50,7 +50,7 @@ export function PanelList(props: Props): ReactElement {
     ),
     [labelsOf, actions, currentId],
   );
-  const first = cards.findIndex(({ id }) => id === currentId);
+  const [first] = useState(() => cards.findIndex(({ id }) => id === currentId));
 
   return (
     <ReorderableList

@@ -14,6 +14,7 @@ interface Props {
 }
 
 const GRIP_HEIGHT = 14;
+const HEADING_HEIGHT = 44;
 const CURRENT_CARD_HEIGHT = 62;
 const [HALF_OPEN, OPEN] = [0.46, 0.92];
 
@@ -79,7 +80,12 @@ export function PanelSheet({ heading, renderList, onClose }: Props): ReactElemen
             onChange={setIndex}
             onClose={onClose}
           >
-            {!keyboardUp && renderList(heights[heights.length - 1] - height)}
+            {/* The sheet sizes its content only after mounting, too late for the list to open at the current card. */}
+            {!keyboardUp && (
+              <View style={{ height: heights[1] - GRIP_HEIGHT - HEADING_HEIGHT }}>
+                {renderList(heights[1] - height)}
+              </View>
+            )}
           </BottomSheet>
         </HeadingContext>
       )}

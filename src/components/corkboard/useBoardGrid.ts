@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 const COLUMN_WIDTH = 225;
 const MOST_COLUMNS = 8;
 // A card's padding and rule, and its seven lines of text, which grow with the system's text size.
-const FRAME_HEIGHT = 54;
+const FRAME_HEIGHT = 57;
 const TEXT_HEIGHT = 128;
 
 /** Two across on a phone and more on a tablet, but one when the text is very large. */

@@ -12,7 +12,10 @@ export interface CardLabels {
   readonly number: number;
   readonly colorName: string;
   readonly isLinked: boolean;
-  /** Its page and its length, once they are known. */
+  /** Blank until they are known. */
+  readonly page: string;
+  readonly length: string;
+  /** Its page and its length in one line. */
   readonly measures: string;
 }
 
@@ -22,17 +25,17 @@ export function useCardLabels(cards: readonly IndexCard[], { linked }: StoryFact
   return useMemo(() => {
     const numbers = new Map(cards.map(({ id }, index) => [id, index + 1]));
     return ({ id, color }) => {
-      const { page, eighths, words } = linked.get(id) ?? {};
-      const measures = [
-        page !== undefined && t('page', { page }),
-        eighths !== undefined && t('eighths', { length: formatEighths(eighths) }),
-        words !== undefined && t('common:words', { count: words }),
-      ];
+      const facts = linked.get(id) ?? {};
+      const page = facts.page === undefined ? '' : t('page', { page: facts.page });
+      const words = facts.words === undefined ? '' : t('common:words', { count: facts.words });
+      const length = facts.eighths === undefined ? words : t('eighths', { length: formatEighths(facts.eighths) });
       return {
         number: numbers.get(id) ?? cards.length + 1,
         colorName: colorName(color),
         isLinked: linked.has(id),
-        measures: measures.filter(Boolean).join(' · '),
+        page,
+        length,
+        measures: [page, length].filter(Boolean).join(' · '),
       };
     };
   }, [cards, linked, colorName, t]);

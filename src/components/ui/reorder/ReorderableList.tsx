@@ -36,6 +36,8 @@ interface Props<Item> {
   groupOf?: (item: Item) => string | null;
   /** Cells are recycled among items of one type. */
   typeOf?: (item: Item) => string;
+  /** Nothing lifts, as while a row is being renamed: there a long press is for the text. */
+  isLocked?: boolean;
   columns?: number;
   header?: ReactElement;
   footer?: ReactElement;
@@ -76,7 +78,7 @@ export function ReorderableList<Item>({ ref, ...props }: Props<Item>): ReactElem
     if (session.current) haptics.tap();
   }, []);
   const onRelease = useCallback((dropped: boolean) => session.current?.[dropped ? 'drop' : 'cancel'](), []);
-  const gesture = useDragGesture(finger, onLift, onRelease);
+  const gesture = useDragGesture(finger, onLift, onRelease, props.isLocked ?? false);
 
   const order = useMemo(() => items.map(keyOf).join(), [items, keyOf]);
   useLayoutEffect(() => () => session.current?.cancel(), [order, columns]);

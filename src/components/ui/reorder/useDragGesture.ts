@@ -15,6 +15,7 @@ export function useDragGesture(
   finger: SharedValue<Point>,
   onLift: (point: Point) => void,
   onRelease: (dropped: boolean) => void,
+  isLocked: boolean,
 ): ComposedGesture {
   const pressed = useSharedValue<Point>({ x: 0, y: 0 });
   return useMemo(() => {
@@ -40,6 +41,7 @@ export function useDragGesture(
         });
 
     const byLongPress = dragging()
+      .enabled(!isLocked)
       .withTestId('reorder')
       .activateAfterLongPress(LONG_PRESS_MS)
       .onTouchesDown(({ pointerType }, gesture) => {
@@ -47,12 +49,12 @@ export function useDragGesture(
         if (pointerType === PointerType.KEY) gesture.fail();
       });
     const byMouse = dragging()
-      .enabled(MOUSE_DRAGS_AT_ONCE)
+      .enabled(MOUSE_DRAGS_AT_ONCE && !isLocked)
       .minDistance(MOUSE_SLACK)
       .onTouchesDown(({ pointerType }, gesture) => {
         'worklet';
         if (pointerType !== PointerType.MOUSE) gesture.fail();
       });
     return Gesture.Race(byLongPress, byMouse);
-  }, [finger, pressed, onLift, onRelease]);
+  }, [finger, pressed, onLift, onRelease, isLocked]);
 }
