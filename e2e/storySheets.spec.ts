@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+
 import type { Page } from '@playwright/test';
 
 import { drag, mouse } from './support/drag';
@@ -104,10 +106,12 @@ async function sidewaysPhoto(page: Page) {
 test('an image is stored upright, downscaled when over 10 MB, and refused when unreadable', async ({ page }) => {
   const project = stocked(shortBook());
   await openScreen(page, project, `/sheet/${project.sheets[0].id}`);
-  const choose = async (name: string, mimeType: string, buffer: Buffer) => {
+  const choose = async (name: string, bytes: Buffer) => {
+    const path = test.info().outputPath(name);
+    await writeFile(path, bytes);
     const choosing = page.waitForEvent('filechooser');
     await button(page, /^(Choose|Replace) image$/).click();
-    await (await choosing).setFiles({ name, mimeType, buffer });
+    await (await choosing).setFiles(path);
   };
   const portrait = page.getByRole('group', { name: 'Portrait' }).locator('img');
   const stored = () =>
@@ -117,12 +121,12 @@ test('an image is stored upright, downscaled when over 10 MB, and refused when u
       naturalHeight,
     ]);
 
-  await choose('sideways.jpg', 'image/jpeg', await sidewaysPhoto(page));
+  await choose('sideways.jpg', await sidewaysPhoto(page));
   await expect.poll(stored).toEqual(['data:image/jpeg', 40, 60]);
-  await choose('large.bmp', 'image/bmp', bitmap(3200, 200));
+  await choose('large.bmp', bitmap(3200, 200));
   await expect.poll(stored).toEqual(['data:image/png', 2048, 128]);
 
-  await choose('broken.png', 'image/png', Buffer.from('not an image'));
+  await choose('broken.png', Buffer.from('not an image'));
   await expect(page.getByRole('status')).toContainText('Could not read this image.');
   await page.reload();
   await expect.poll(stored).toEqual(['data:image/png', 2048, 128]);
