@@ -1,7 +1,9 @@
 import type { Node, ResolvedPos } from 'prosemirror-model';
 import { NodeSelection, TextSelection, type Selection } from 'prosemirror-state';
 
+import { memoizeByIdentity } from '@/core/model/memoize';
 import type { Place, TextPoint } from '@/core/model/place';
+import { lastPassing } from '@/core/pages/search';
 
 export interface PlacedBlock {
   readonly node: Node;
@@ -9,16 +11,22 @@ export interface PlacedBlock {
   readonly pos: number;
 }
 
+const groupStarts = memoizeByIdentity((doc: Node) => {
+  const starts: { group: Node; pos: number; firstIndex: number }[] = [];
+  let firstIndex = 0;
+  doc.forEach((group, offset) => {
+    starts.push({ group, pos: offset + 1, firstIndex });
+    firstIndex += group.childCount;
+  });
+  return starts;
+});
+
 /** The paragraph or image at an index of the model's list, or the last one if the index is past the end. */
 export function blockAt(doc: Node, index: number): PlacedBlock {
-  let pos = 1;
-  let left = Math.max(index, 0);
-  let group = doc.child(0);
-  for (let at = 1; left >= group.childCount && at < doc.childCount; group = doc.child(at++)) {
-    left -= group.childCount;
-    pos += group.nodeSize;
-  }
-  const inGroup = Math.min(left, group.childCount - 1);
+  const starts = groupStarts(doc);
+  const { group, firstIndex, pos: groupPos } = starts[lastPassing(starts, (start) => start.firstIndex <= index)];
+  let pos = groupPos;
+  const inGroup = Math.min(Math.max(index - firstIndex, 0), group.childCount - 1);
   for (let at = 0; at < inGroup; at++) pos += group.child(at).nodeSize;
   return { node: group.child(inGroup), pos };
 }

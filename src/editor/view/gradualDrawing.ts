@@ -2,6 +2,7 @@ import { Plugin, PluginKey, type EditorState } from 'prosemirror-state';
 import { Decoration, DecorationSet } from 'prosemirror-view';
 
 const GROUPS_PER_TURN = 3;
+const TYPING_REST_MS = 500;
 const key = new PluginKey<DecorationSet>('gradualDrawing');
 
 export const isUndrawn = (decorations: readonly Decoration[]): boolean => decorations.some(({ spec }) => spec.undrawn);
@@ -24,7 +25,7 @@ function nearestTo(pos: number, undrawn: DecorationSet): Decoration[] {
 
 /**
  * A document opens with only the groups around the caret in the DOM. The others follow a few at a time, outwards,
- * and at once if the selection enters them.
+ * while nothing is being typed, and at once if the selection enters them.
  */
 export const gradualDrawing = new Plugin<DecorationSet>({
   key,
@@ -40,13 +41,19 @@ export const gradualDrawing = new Plugin<DecorationSet>({
   },
   props: { decorations: (state) => key.getState(state) },
   view(view) {
+    let restsUntil = 0;
     const takeTurn = (): void => {
       if (key.getState(view.state) === DecorationSet.empty) return;
-      view.dispatch(view.state.tr.setMeta(key, true));
+      if (performance.now() >= restsUntil) view.dispatch(view.state.tr.setMeta(key, true));
       frame = requestAnimationFrame(takeTurn);
     };
     // The first frame belongs to the text that is on screen.
     let frame = requestAnimationFrame(() => (frame = requestAnimationFrame(takeTurn)));
-    return { destroy: () => cancelAnimationFrame(frame) };
+    return {
+      update({ state }, before) {
+        if (state.doc !== before.doc) restsUntil = performance.now() + TYPING_REST_MS;
+      },
+      destroy: () => cancelAnimationFrame(frame),
+    };
   },
 });
