@@ -1,4 +1,5 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
@@ -23,6 +24,9 @@ interface Props {
   readonly renderAt: (index: number) => ReactNode;
 }
 
+// Without this a browser paints the item afresh wherever it moves.
+const OWN_LAYER: object = Platform.OS === 'web' ? { willChange: 'transform' } : {};
+
 /** The copy that follows the finger. It is outside the list, whose cells are recycled as it scrolls. */
 export function LiftedItem({ grip: { finger, hold, lift }, isGrid, renderAt }: Props): ReactElement | null {
   const store = useContext(DragContext);
@@ -38,16 +42,15 @@ export function LiftedItem({ grip: { finger, hold, lift }, isGrid, renderAt }: P
     ],
   }));
   if (from === undefined) return null;
-  // A tile brings its own surface, and a row may have none.
-  const raised = isGrid
-    ? { filter: `drop-shadow(${shadows.floating})` }
-    : { backgroundColor: colors.raised, borderRadius: 16, boxShadow: shadows.floating };
+  // A row may have no surface of its own, and a tile hides this one. A blur filter would be redrawn on every frame.
+  const raised = { inset: isGrid ? 8 : 0, backgroundColor: colors.raised, boxShadow: shadows.floating };
   return (
     <Animated.View
       aria-hidden
       testID="lifted-item"
-      style={[{ position: 'absolute', left: 0, top: 0, width, pointerEvents: 'none' }, raised, position]}
+      style={[{ position: 'absolute', left: 0, top: 0, width, pointerEvents: 'none' }, OWN_LAYER, position]}
     >
+      <View style={[{ position: 'absolute', borderRadius: 16 }, raised]} />
       {renderAt(from)}
     </Animated.View>
   );
