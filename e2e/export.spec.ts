@@ -34,7 +34,7 @@ test('acceptance 10: a manuscript PDF has the header on every page, and the prev
   const downloading = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Save to files' }).click();
   await page.getByRole('textbox', { name: 'Author' }).fill('Ada Quill');
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.keyboard.press('Enter');
   await downloading;
 
   const file = await saveToFiles(page);

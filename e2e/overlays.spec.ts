@@ -1,7 +1,25 @@
+import type { Locator } from '@playwright/test';
+
 import { screenplay } from '@test/support/projects';
 
+import { button, field, openScreen } from './support/outline';
 import { seedProject } from './support/seedProject';
 import { expect, test } from './support/test';
+import { expectLines, openDocument } from './support/writing';
+
+/** The touches carry their own times, so a slow machine cannot part them. */
+async function doubleTap(target: Locator) {
+  await target.click({ trial: true });
+  const { x, y, width, height } = (await target.boundingBox())!;
+  const touchPoints = [{ x: x + width * 0.8, y: y + height / 2 }];
+  const browser = await target.page().context().newCDPSession(target.page());
+  const start = Date.now() / 1000;
+  for (const timestamp of [start, start + 0.15]) {
+    await browser.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints, timestamp });
+    await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
+    await target.page().evaluate(() => new Promise(requestAnimationFrame));
+  }
+}
 
 test('a menu or a sheet gives the focus to its first control, and a tap outside closes it', async ({ page }) => {
   await seedProject(page, screenplay([['action', 'Rain.']]));
@@ -14,4 +32,60 @@ test('a menu or a sheet gives the focus to its first control, and a tap outside 
   await expect(page.getByRole('button', { name: 'Close' })).toBeFocused();
   await page.touchscreen.tap(20, 20);
   await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a double tap never presses what its first tap brought up', async ({ page }) => {
+  const project = screenplay([['action', 'Rain.']]);
+  await openScreen(page, project, '/export');
+  await button(page, 'Save to files').dblclick();
+  await expect(field(page, 'Author')).toBeVisible();
+  await button(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await doubleTap(button(page, 'Save to files'));
+  await field(page, 'Author').fill('Ada Quill');
+  const first = page.waitForEvent('download');
+  await button(page, 'Continue').click();
+  expect((await first).suggestedFilename()).toBe('Quill - Harbor.pdf');
+
+  await page.reload();
+  const second = page.waitForEvent('download');
+  await doubleTap(button(page, 'Save to files'));
+  await second;
+});
+
+test('one control still takes both taps of a double tap', async ({ page }) => {
+  await openDocument(page, screenplay([['action', 'Rain.']]));
+  await doubleTap(button(page, 'Next element'));
+  await expectLines(page, ['parenthetical: Rain.']);
+});
+
+test('the browser’s Back closes a sheet, and neither Back nor a reload drops typed text unasked', async ({ page }) => {
+  await openScreen(page, screenplay([['action', 'Rain.']]));
+  await button(page, 'Export').click();
+  const browser = await page.context().newCDPSession(page);
+  const pressBack = async () => {
+    const { currentIndex, entries } = await browser.send('Page.getNavigationHistory');
+    await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  };
+  await button(page, 'Preview').click();
+  await expect(button(page, 'Zoom in')).toBeVisible();
+  await pressBack();
+  await button(page, 'Title page details').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await pressBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page).toHaveURL(/export$/);
+
+  await button(page, 'Back').click();
+  await button(page, 'Write').click();
+  await button(page, 'Cards').click();
+  await button(page, 'Add card').click();
+  await field(page, 'Title').pressSequentially('Storm hits');
+  await pressBack();
+  await expect(page.getByText('This card is not saved.')).toBeVisible();
+  const asking = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await asking).dismiss();
+  await expect(field(page, 'Title')).toHaveValue('Storm hits');
 });

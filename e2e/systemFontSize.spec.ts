@@ -35,7 +35,8 @@ test("the web view's own enlarging changes neither the editor nor the preview", 
     await press('Preview');
     const inPreview = await widthOfText(page.getByRole('region', { name: 'Preview' }).getByText(ACTION));
     const inControl = await widthOfText(page.getByRole('button', { name: 'Zoom in' }));
-    await page.goBack();
+    await press('Back');
+    await press('Back');
     return { inEditor, inPreview, inControl };
   }
 

@@ -50,7 +50,7 @@ export function DestinationBar({ output: { state, stop }, canPrint, disabled, on
           <Button look="plain" label={t('common:close')} onPress={stop} />
         </Notice>
       )}
-      <View className="flex-row flex-wrap items-center justify-around gap-1">
+      <View className="flex-row flex-wrap items-center justify-around gap-x-2 gap-y-1">
         {[...others, ...(canPrint ? (['print'] as const) : [])].map((destination) => (
           <Touchable
             key={destination}
@@ -65,7 +65,7 @@ export function DestinationBar({ output: { state, stop }, canPrint, disabled, on
           </Touchable>
         ))}
         <Button
-          className="ml-2 min-h-[52px] grow"
+          className="min-h-[52px] grow"
           glyph={GLYPHS[usual]}
           label={t(`destinations.${usual}`)}
           disabled={disabled}

@@ -1,18 +1,21 @@
 import noop from 'lodash/noop';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Sheet } from '@/components/ui/sheets/Sheet';
 import { useLibrary } from '@/hooks/useLibrary';
 import { changeSettings, useSettings } from '@/hooks/useSettings';
 
-import { AuthorSheet } from './AuthorSheet';
+import { AuthorForm } from './AuthorForm';
 import { DestinationBar } from './DestinationBar';
 import { makeExport, type ExportRequest } from './makeExport';
 import { useOutput, type OutputDestination } from './useOutput';
 
 /** The foot of the Export screen. The first export of a project with no author asks for one. */
 export function ExportDestinations({ project, format, documentIds }: ExportRequest): ReactElement {
+  const { t } = useTranslation('export');
   const library = useLibrary();
   const output = useOutput();
   const { bottom } = useSafeAreaInsets();
@@ -30,15 +33,21 @@ export function ExportDestinations({ project, format, documentIds }: ExportReque
   const pick = (destination: OutputDestination): void => {
     const wantsName = project.kind !== 'other' && format !== 'foolscap' && !project.exportOptions.anonymous;
     if (!wantsName || project.author.trim() !== '' || askedForAuthor.includes(project.id)) return send(destination);
-    changeSettings({ askedForAuthor: [...askedForAuthor, project.id] });
     return setWaiting(destination);
+  };
+
+  const sendAnswered = (destination: OutputDestination): void => {
+    changeSettings({ askedForAuthor: [...askedForAuthor, project.id] });
+    send(destination);
   };
 
   return (
     <View className="border-t border-hairline px-[18px] pt-3" style={{ paddingBottom: bottom + 12 }}>
       <DestinationBar output={output} canPrint={format === 'pdf'} disabled={documentIds.length === 0} onPick={pick} />
       {waiting && (
-        <AuthorSheet author={project.author} onAnswered={() => send(waiting)} onClose={() => setWaiting(undefined)} />
+        <Sheet title={t('name.title')} onClose={() => setWaiting(undefined)}>
+          <AuthorForm author={project.author} onAnswered={() => sendAnswered(waiting)} />
+        </Sheet>
       )}
     </View>
   );

@@ -16,6 +16,7 @@ import { living } from '@/core/model/lists';
 import { countWords } from '@/core/model/wordCount';
 import { countPages } from '@/core/pages/page';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useBrowserBack } from '@/hooks/useBrowserBack';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useShownProject } from '@/hooks/useShownProject';
@@ -39,6 +40,7 @@ export function ExportScreen(): ReactElement {
   const coversForm = wantsPreview && !isWide;
   const closePreview = (): void => setWantsPreview(false);
   useAndroidBack(coversForm, closePreview);
+  useBrowserBack(coversForm, closePreview);
 
   const chosen = useMemo(
     () =>

@@ -1,6 +1,8 @@
 import type { ReactElement, Ref } from 'react';
 import { Platform, Pressable, type PressableProps, type View } from 'react-native';
 
+import { unlessSecondTap } from './secondTap';
+
 export interface TouchableProps extends PressableProps {
   ref?: Ref<View>;
   /** In a browser, leaves the caret in the text field that has it. */
@@ -33,6 +35,7 @@ export function Touchable(props: TouchableProps): ReactElement {
       className={`min-h-11 min-w-11 active:opacity-60 ${rest.disabled ? 'opacity-40' : 'opacity-100'} ${className}`}
       {...(Platform.OS === 'web' && webHandlers(props))}
       {...rest}
+      onPress={rest.onPress && unlessSecondTap(rest.onPress)}
     />
   );
 }

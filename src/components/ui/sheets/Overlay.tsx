@@ -9,9 +9,12 @@ import {
 } from 'react';
 import { Animated, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 
+import { useBrowserBack } from '@/hooks/useBrowserBack';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { ThemeScope } from '@/theme/ThemeScope';
 import { useTheme } from '@/theme/useTheme';
+
+import { unlessSecondTap } from '../primitives/secondTap';
 
 const OPEN_MS = 160;
 const CLOSE_MS = 130;
@@ -71,6 +74,7 @@ export function Overlay(props: OverlayProps & { label: string; dims?: boolean })
   const dismiss = (): void => {
     if (canDismiss?.() ?? true) close();
   };
+  useBrowserBack(!closing, dismiss, canDismiss);
 
   return (
     <Modal
@@ -94,7 +98,7 @@ export function Overlay(props: OverlayProps & { label: string; dims?: boolean })
               tabIndex={NEVER_FOCUSED}
               disabled={closing !== undefined}
               style={{ flex: 1 }}
-              onPress={dismiss}
+              onPress={unlessSecondTap(dismiss)}
             />
           </Animated.View>
           <OverlayContext value={{ progress, close, dismiss }}>{children}</OverlayContext>

@@ -1,38 +1,41 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/primitives/Button';
 import { TextField } from '@/components/ui/primitives/TextField';
-import { ClosingButton } from '@/components/ui/sheets/ClosingButton';
-import { Sheet } from '@/components/ui/sheets/Sheet';
+import { useOverlay } from '@/components/ui/sheets/Overlay';
 import { useChangeProject } from '@/hooks/useChangeProject';
 
 interface Props {
   author: string;
-  /** Called with or without a name. */
+  /** Called with or without a name, once the sheet has closed. */
   onAnswered: () => void;
-  onClose: () => void;
 }
 
-export function AuthorSheet({ author, onAnswered, onClose }: Props): ReactElement {
+export function AuthorForm({ author, onAnswered }: Props): ReactElement {
   const { t } = useTranslation('export');
   const change = useChangeProject();
+  const { close } = useOverlay();
+  const answer = (): void => close(onAnswered);
   const isBlank = author.trim() === '';
   return (
-    <Sheet title={t('name.title')} onClose={onClose}>
+    <>
       <TextField
         autoFocus
         autoCapitalize="words"
         autoComplete="name"
+        returnKeyType="done"
         label={t('titlePage.author')}
         hint={t('name.hint')}
         value={author}
         onChangeText={(name) => change((project) => ({ ...project, author: name }), { typing: true })}
+        onSubmitEditing={answer}
       />
-      <ClosingButton
+      <Button
         look={isBlank ? 'outlined' : 'filled'}
         label={t(isBlank ? 'name.skip' : 'name.continue')}
-        onClosed={onAnswered}
+        onPress={answer}
       />
-    </Sheet>
+    </>
   );
 }
