@@ -94,6 +94,7 @@ test('a quick note is one tap away, titles itself, and goes if it is left blank'
   await goBack(page);
   await jot('From the library');
   await goBack(page);
+  await expect(page.getByTestId('project').getByText('Other', { exact: true })).toBeVisible();
 
   await openProject(page, 'Notes');
   await jot('');

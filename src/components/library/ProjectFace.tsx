@@ -14,6 +14,8 @@ interface Props {
 
 export function ProjectFace({ project: { id, title, kind, wordCount }, note }: Props): ReactElement {
   const { t } = useTranslation(['library', 'common']);
+  // The count leaves notes out, so "0 words" on a project of notes would read as lost text.
+  const facts = [t(`kinds.${kind}`), wordCount > 0 && t('common:words', { count: wordCount })];
   return (
     <View className="flex-1 flex-row gap-3.5 py-4 pl-4">
       <InitialTile id={id} name={title} />
@@ -22,7 +24,7 @@ export function ProjectFace({ project: { id, title, kind, wordCount }, note }: P
           {title || t('common:untitled')}
         </AppText>
         <AppText kind="detail" color="soft">
-          {`${t(`kinds.${kind}`)} · ${t('common:words', { count: wordCount })}`}
+          {facts.filter(Boolean).join(' · ')}
         </AppText>
         {note !== undefined && <AppText kind="detail">{note}</AppText>}
       </View>
