@@ -55,7 +55,7 @@ export interface Paragraph extends ParagraphAttributes {
   readonly runs: readonly Run[];
 }
 
-export function sameMarks(a: Marks, b: Marks): boolean {
+function sameMarks(a: Marks, b: Marks): boolean {
   return (
     a.bold === b.bold &&
     a.italic === b.italic &&

@@ -41,7 +41,7 @@ export function uploadMissing(context: SyncContext, id: string, local: Edition, 
   });
 }
 
-export async function download({ files, tools }: SyncContext, id: string, file: StoredFile): Promise<Uint8Array> {
+async function download({ files, tools }: SyncContext, id: string, file: StoredFile): Promise<Uint8Array> {
   const found = await files.get(`${id}/${file.path}`);
   if (found?.bytes.length !== file.size) throw new SyncFailure('arriving');
   if (!(await isIntact(found.bytes, file, tools))) throw new SyncFailure('damaged');
