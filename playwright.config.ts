@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { BASE_URL, LAUNCH_OPTIONS, PHONE, TABLET } from './e2e/support/site';
@@ -8,7 +10,7 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '100%',
+  workers: Math.min(availableParallelism(), 3),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
@@ -22,7 +24,7 @@ export default defineConfig({
   projects: [
     { name: 'phone', testIgnore: SLOW, use: PHONE },
     { name: 'tablet', testIgnore: SLOW, grep: /@tablet/, use: TABLET },
-    // These need outside programs or sample files, so `.ci/run` runs them and `npm test` does not.
+    // These are long, or need outside programs or sample files, so `.ci/run` runs them and `npm test` does not.
     { name: 'slow', testMatch: '**/slow/*.spec.ts', timeout: 400_000, use: PHONE },
   ],
 });

@@ -33,7 +33,7 @@ const rejection = (code: string) => Object.assign(new Error(code), { code });
 
 async function press(name: string) {
   fireEvent.press(await screen.findByRole('button', { name }, { timeout: 20_000 }));
-  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull(), { timeout: 20_000 });
+  await waitFor(() => expect(screen.queryAllByRole('progressbar').length).toBe(0), { timeout: 20_000 });
 }
 
 beforeAll(async () => {

@@ -4,11 +4,11 @@ import type { Locator, Page } from '@playwright/test';
 import { en } from '@/i18n/locales/en';
 import { fr } from '@/i18n/locales/fr';
 
-import { button, expectRows, field, heading, row } from './support/outline';
-import { shortScript, stocked } from './support/stockedProject';
-import { expect, presetSettings, test } from './support/test';
-import { tour } from './support/tour';
-import { editor, expectLines, typeText } from './support/writing';
+import { button, expectRows, field, heading, row } from '../support/outline';
+import { shortScript, stocked } from '../support/stockedProject';
+import { expect, presetSettings, test } from '../support/test';
+import { tour } from '../support/tour';
+import { editor, expectLines, typeText } from '../support/writing';
 
 const project = stocked(shortScript());
 
