@@ -1,11 +1,12 @@
-import { useContext, type ReactElement, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { useContext, useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { useTheme } from '@/theme/useTheme';
 
 import { DragContext } from './dragState';
+import { OWN_LAYER } from './ownLayer';
 import type { Point } from './slots';
 
 /** What the finger and the lifted item share with the UI thread. */
@@ -24,14 +25,13 @@ interface Props {
   readonly renderAt: (index: number) => ReactNode;
 }
 
-// Without this a browser paints the item afresh wherever it moves.
-const OWN_LAYER: object = Platform.OS === 'web' ? { willChange: 'transform' } : {};
-
 /** The copy that follows the finger. It is outside the list, whose cells are recycled as it scrolls. */
-export function LiftedItem({ grip: { finger, hold, lift }, isGrid, renderAt }: Props): ReactElement | null {
+export function LiftedItem({ grip: { finger, hold, lift }, isGrid, renderAt }: Props): ReactElement {
   const store = useContext(DragContext);
   const { colors, shadows } = useTheme();
   const from = useStore(store, (drag) => drag?.from);
+  // The copy is drawn between frames, but goes at once.
+  const isDrawn = useDeferredValue(from) === from;
   const width = useStore(store, (drag) => drag?.slots.at(drag.from).width);
   const position = useAnimatedStyle(() => ({
     transform: [
@@ -41,17 +41,20 @@ export function LiftedItem({ grip: { finger, hold, lift }, isGrid, renderAt }: P
       { rotate: `${isGrid ? lift.get() * -2 : 0}deg` },
     ],
   }));
-  if (from === undefined) return null;
   // A row may have no surface of its own, and a tile hides this one. A blur filter would be redrawn on every frame.
   const raised = { inset: isGrid ? 8 : 0, backgroundColor: colors.raised, boxShadow: shadows.floating };
+  // The animated view waits here empty, because mounting it would hold up the lift.
   return (
     <Animated.View
       aria-hidden
-      testID="lifted-item"
-      style={[{ position: 'absolute', left: 0, top: 0, width, pointerEvents: 'none' }, OWN_LAYER, position]}
+      style={[{ position: 'absolute', left: 0, top: 0, pointerEvents: 'none' }, OWN_LAYER, position]}
     >
-      <View style={[{ position: 'absolute', borderRadius: 16 }, raised]} />
-      {renderAt(from)}
+      {from !== undefined && isDrawn && (
+        <View testID="lifted-item" style={{ width }}>
+          <View style={[{ position: 'absolute', borderRadius: 16 }, raised]} />
+          {renderAt(from)}
+        </View>
+      )}
     </Animated.View>
   );
 }

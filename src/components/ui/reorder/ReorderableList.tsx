@@ -22,6 +22,7 @@ import { createDragStore, DragContext } from './dragState';
 import { LiftedItem } from './LiftedItem';
 import { ShiftingCell } from './ShiftingCell';
 import { NO_SHIFT, type Point } from './slots';
+import { TileCell } from './TileCell';
 import { useDragGesture } from './useDragGesture';
 import { useReadingOrder } from './useReadingOrder';
 
@@ -53,6 +54,8 @@ interface Props<Item> {
 const oneGroup = (): string => '';
 // Following the first visible item would scroll the list whenever that item is moved.
 const STAY_PUT = { disabled: true };
+// As on a phone. A browser's default is twice this, and a drop moves every tile that is drawn.
+const GRID_DRAW_DISTANCE = 250;
 
 /** A virtualised list or grid whose items are dragged by a long press, or at once with a mouse. */
 export function ReorderableList<Item>({ ref, ...props }: Props<Item>): ReactElement {
@@ -99,7 +102,8 @@ export function ReorderableList<Item>({ ref, ...props }: Props<Item>): ReactElem
             keyExtractor={keyOf}
             getItemType={typeOf}
             renderItem={renderCell}
-            CellRendererComponent={ShiftingCell}
+            CellRendererComponent={columns > 1 ? TileCell : ShiftingCell}
+            drawDistance={columns > 1 ? GRID_DRAW_DISTANCE : undefined}
             ListHeaderComponent={header}
             ListFooterComponent={footer}
             ListEmptyComponent={empty}

@@ -1,4 +1,4 @@
-import { useContext, type ComponentProps, type ReactElement } from 'react';
+import { useContext, useDeferredValue, type ComponentProps, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -16,10 +16,11 @@ const SlidingView = (Platform.OS === 'web' ? View : Animated.View) as typeof Ani
 
 interface Props extends ComponentProps<typeof View> {
   readonly index: number;
+  readonly slidingStyle?: object;
 }
 
 /** A cell of the list, which makes way for the dragged item. The lifted one stays as a faint mark of where it lands. */
-export function ShiftingCell({ index, children, ...cell }: Props): ReactElement {
+export function ShiftingCell({ index, slidingStyle, children, ...cell }: Props): ReactElement {
   const reducedMotion = useReducedMotion();
   const { x, y, lifted, slides } = useStore(
     useContext(DragContext),
@@ -29,11 +30,14 @@ export function ShiftingCell({ index, children, ...cell }: Props): ReactElement 
       slides: drag !== null && index >= drag.reach[0] && index <= drag.reach[1],
     })),
   );
+  // It fades in the same frame in which its copy appears.
+  const isCopied = useDeferredValue(lifted);
   return (
     <View testID={CELL_TEST_ID} {...cell}>
       <SlidingView
         style={{
-          opacity: lifted ? 0.25 : 1,
+          ...slidingStyle,
+          opacity: lifted && isCopied ? 0.25 : 1,
           transform: [{ translateX: x }, { translateY: y }],
           transitionProperty: 'transform',
           // At the drop the slots themselves change, so the shift must vanish at once.
