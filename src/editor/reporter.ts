@@ -1,4 +1,3 @@
-import throttle from 'lodash/throttle';
 import { isHistoryTransaction, redoDepth, undoDepth } from 'prosemirror-history';
 import type { EditorState, Transaction } from 'prosemirror-state';
 
@@ -7,6 +6,7 @@ import type { Paragraph } from '@/core/model/paragraph';
 
 import { AppChangeStep } from './commands/appChange';
 import { activeAttributes, activeMarks } from './commands/formatting';
+import { deferred } from './deferred';
 import { marksOf, paragraphsOf } from './document/convert';
 import { currentBlock, pointAt } from './document/positions';
 import { attrsOf } from './document/schema';
@@ -72,15 +72,13 @@ export function createReporter(
     sendIfChanged({ type: 'caret', point: pointAt($from), commentIds });
   }
 
-  const reportSoon = throttle(report, REPORT_MS, { leading: false });
-  const reportFormatSoon = throttle(() => sendIfChanged({ type: 'format', format: formatOf(currentState()) }), 0, {
-    leading: false,
-  });
+  const reportSoon = deferred(report, REPORT_MS);
+  const reportFormatSoon = deferred(() => sendIfChanged({ type: 'format', format: formatOf(currentState()) }));
 
   return {
     notice(tr) {
-      reportSoon();
-      reportFormatSoon();
+      reportSoon.request();
+      reportFormatSoon.request();
       if (!isHistoryTransaction(tr)) return;
       for (const { id, undone } of tr.steps.filter((step) => step instanceof AppChangeStep)) {
         report();

@@ -12,7 +12,8 @@ import { runInSlices } from '@/platform/runInSlices';
 import { pageAnnotations } from './pageAnnotations';
 import type { WritingSession } from './session';
 
-const REST_MS = 200;
+/** Longer than the gap between two keys, or every key would start the work again. */
+const REST_MS = 400;
 const LONGEST_WAIT_MS = 1000;
 
 export interface LivePages {

@@ -21,10 +21,20 @@ const groupStarts = memoizeByIdentity((doc: Node) => {
   return starts;
 });
 
+/** Which group holds the paragraph at an index of the model's list. */
+export function groupIndexOf(doc: Node, index: number): number {
+  return lastPassing(groupStarts(doc), (start) => start.firstIndex <= index);
+}
+
+/** The positions that a group's paragraphs lie between. */
+export function groupRange(doc: Node, groupIndex: number): [from: number, to: number] {
+  const { group, pos } = groupStarts(doc)[groupIndex];
+  return [pos, pos + group.content.size];
+}
+
 /** The paragraph or image at an index of the model's list, or the last one if the index is past the end. */
 export function blockAt(doc: Node, index: number): PlacedBlock {
-  const starts = groupStarts(doc);
-  const { group, firstIndex, pos: groupPos } = starts[lastPassing(starts, (start) => start.firstIndex <= index)];
+  const { group, firstIndex, pos: groupPos } = groupStarts(doc)[groupIndexOf(doc, index)];
   let pos = groupPos;
   const inGroup = Math.min(Math.max(index - firstIndex, 0), group.childCount - 1);
   for (let at = 0; at < inGroup; at++) pos += group.child(at).nodeSize;

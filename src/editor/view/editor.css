@@ -73,8 +73,11 @@
   contain-intrinsic-height: auto var(--guess);
 }
 
+/* An empty group needs no layer, and no watch on whether it is on screen. */
 .foolscap-editor .undrawn {
+  position: static;
   height: var(--guess);
+  content-visibility: visible;
 }
 
 .foolscap-editor [data-group].has-caret {

@@ -41,19 +41,27 @@ export const gradualDrawing = new Plugin<DecorationSet>({
   },
   props: { decorations: (state) => key.getState(state) },
   view(view) {
-    let restsUntil = 0;
+    let rest: ReturnType<typeof setTimeout> | undefined;
+    const isDone = (): boolean => key.getState(view.state) === DecorationSet.empty;
     const takeTurn = (): void => {
-      if (key.getState(view.state) === DecorationSet.empty) return;
-      if (performance.now() >= restsUntil) view.dispatch(view.state.tr.setMeta(key, true));
+      if (isDone()) return;
+      view.dispatch(view.state.tr.setMeta(key, true));
       frame = requestAnimationFrame(takeTurn);
     };
     // The first frame belongs to the text that is on screen.
     let frame = requestAnimationFrame(() => (frame = requestAnimationFrame(takeTurn)));
+    const stop = (): void => {
+      cancelAnimationFrame(frame);
+      clearTimeout(rest);
+    };
     return {
       update({ state }, before) {
-        if (state.doc !== before.doc) restsUntil = performance.now() + TYPING_REST_MS;
+        if (state.doc === before.doc || isDone()) return;
+        // Even a frame that draws nothing has the browser look at every group.
+        stop();
+        rest = setTimeout(takeTurn, TYPING_REST_MS);
       },
-      destroy: () => cancelAnimationFrame(frame),
+      destroy: stop,
     };
   },
 });
