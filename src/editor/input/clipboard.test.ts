@@ -32,6 +32,15 @@ test('Fountain becomes elements in a script, and stays text in prose', () => {
   expect(editorOn(['body: |'], testSetting('manuscript')).run(fountain).lines[1]).toBe('body: IRIS');
 });
 
+test('a Fountain title page is kept unprinted, and a title on screen stays Action', () => {
+  const pasted = (opening: string) => editorOn(['action: |']).run(pasteText(`${opening}\n\nEXT. PIER - DAWN`)).lines;
+  expect(pasted('Title: Tide\nAuthor: Iris Vane')).toEqual([
+    'boneyard: Title: Tide\nAuthor: Iris Vane',
+    'scene-heading: EXT. PIER - DAWN|',
+  ]);
+  expect(pasted('TITLE: Ten years later')[0]).toBe('action: TITLE: Ten years later');
+});
+
 describe('a scene’s id', () => {
   const SCENES = ['scene-heading#a: |PIER', 'action: Rain.', 'scene-heading#b: |BOAT', 'action: Wind.'];
 

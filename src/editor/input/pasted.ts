@@ -1,9 +1,10 @@
 import { Fragment, type Node, type Slice } from 'prosemirror-model';
 import type { EditorState } from 'prosemirror-state';
 
-import { parseFountain } from '@/core/formats/fountain/parse';
+import { parseFountain, prepareLines } from '@/core/formats/fountain/parse';
+import { readTitlePage } from '@/core/formats/fountain/titlePage';
 import { anchorsOf } from '@/core/model/comments';
-import { createParagraph } from '@/core/model/paragraph';
+import { createParagraph, type Paragraph } from '@/core/model/paragraph';
 import { findStyle } from '@/core/model/styles';
 
 import { paragraphsOf, toBlock } from '../document/convert';
@@ -31,9 +32,22 @@ function blocksIn({ content }: Slice): Node[] {
   return blocks;
 }
 
+/** A title alone is not enough: scripts write `TITLE: Ten years later` for words shown on screen. */
+function isTitlePage(block: string): boolean {
+  const found = readTitlePage(prepareLines(block).lines)?.findings;
+  return Boolean(found?.title && (found.author || found.titlePage?.credit || found.titlePage?.draftDate));
+}
+
+/** A title page is no part of the story, but it is the writer's text: it stays in sight and does not print. */
+function fountainParagraphs(text: string): Paragraph[] {
+  const [opening] = text.trimStart().split(/\n[ \t]*\n/, 1);
+  if (!isTitlePage(opening)) return parseFountain(text);
+  return [createParagraph('boneyard', opening.trimEnd()), ...parseFountain(text.trimStart().slice(opening.length))];
+}
+
 /** Text is Fountain if it has lines and some element besides action. */
 function fountainBlocks(text: string): Node[] | undefined {
-  const paragraphs = text.trim().includes('\n') ? parseFountain(text) : [];
+  const paragraphs = text.trim().includes('\n') ? fountainParagraphs(text) : [];
   return paragraphs.some(({ style }) => style !== 'action') ? paragraphs.map(toBlock) : undefined;
 }
 
