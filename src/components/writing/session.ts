@@ -83,7 +83,10 @@ export class WritingSession {
   connect(pane: Pane): () => void {
     this.pane = pane;
     const unsubscribe = this.library.store.subscribe(() => this.link.sync());
-    const unregister = this.library.registerEditor(this.projectId, async () => void (await this.link.flush()));
+    const unregister = this.library.registerEditor(this.projectId, async () => {
+      await this.link.flush();
+      this.remember.flush();
+    });
     return () => {
       unsubscribe();
       unregister();
