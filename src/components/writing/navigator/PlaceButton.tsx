@@ -34,12 +34,14 @@ export function PlaceButton({ pages, onPress }: { pages: LivePagesStore; onPress
   const title = useOpenDocument((document, project) =>
     isSoleScript(document, project) ? project.title : documentTitle(document, t('outline:untitledNote')),
   );
-  const facts =
-    pagination && `${t('pageOf', { page, total: pagination.pageCount })} · ${t('common:words', { count: words })}`;
+  const facts = pagination && [
+    `${t('pageOf', { page, total: pagination.pageCount })} · `,
+    t('common:words', { count: words }),
+  ];
 
   return (
     <Touchable
-      aria-label={[t('navigator.title'), title, facts].filter(Boolean).join(', ')}
+      aria-label={[t('navigator.title'), title, facts?.join('')].filter(Boolean).join(', ')}
       className="max-w-full justify-center self-start px-1"
       onPress={onPress}
     >
@@ -57,9 +59,14 @@ export function PlaceButton({ pages, onPress }: { pages: LivePagesStore; onPress
         </AppText>
         <Icon glyph={OpenGlyph} size={15} color="muted" />
       </View>
-      <AppText kind="detail" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-        {facts ?? ' '}
-      </AppText>
+      {/* Where one line is too short, the count goes whole to a second. */}
+      <View className="flex-row flex-wrap">
+        {(facts ?? [' ']).map((fact, index) => (
+          <AppText key={index} kind="detail" maxFontSizeMultiplier={1.3} className="max-w-full">
+            {fact}
+          </AppText>
+        ))}
+      </View>
     </Touchable>
   );
 }
