@@ -76,9 +76,10 @@ test('the iOS release bundle edits across groups, takes patches, and survives a 
   expect(phone.paragraphs).toHaveLength(count + 2);
   await webKit.type(' off.');
   await expect.poll(async () => (await texts()).pop()).toBe('Cast off.');
-  expect(await webKit.lines()).toEqual(
-    phone.paragraphs.map((paragraph) => `${paragraph.style}: ${plainText(paragraph)}`),
-  );
+  // Groups far from the caret are drawn over the next frames.
+  await expect
+    .poll(() => webKit.lines())
+    .toEqual(phone.paragraphs.map((paragraph) => `${paragraph.style}: ${plainText(paragraph)}`));
   await webKit.waitFor(
     `(({ top, bottom }) => top > 0 && bottom < innerHeight)(getSelection().getRangeAt(0).getBoundingClientRect())`,
   );
