@@ -28,7 +28,7 @@ const TOP_MARGIN = 72;
 
 const letters = (text: string) => text.toUpperCase().replace(/\(CONT'D\)|\(MORE\)|[\s()]/g, '');
 
-const status = (page: Page) => page.getByText(/^p\. \d+ of \d+ · /);
+const status = (page: Page) => page.getByRole('button', { name: /^Navigator, .*p\. \d+ of \d+ · / });
 
 function bigFish() {
   const source = readFileSync(join(CORPUS, 'fountain/big-fish.fountain'), 'utf8');
@@ -130,8 +130,10 @@ if (hasCorpus) {
   test('on a tablet, Big Fish wraps where its PDF does', async ({ page }) => {
     const project = bigFish();
     await openDocument(page, project);
-    await status(page).waitFor();
+    const pageCount = Number(/ of (\d+)/.exec((await status(page).textContent())!)![1]);
+    // Both the text and its marks are drawn a few groups at a time.
     await expect(editor(page).locator('.undrawn')).toHaveCount(0);
+    await expect(editor(page).locator('.page-start')).toHaveCount(pageCount - 1);
     await page.addStyleTag({ content: '[data-group] { content-visibility: visible !important }' });
     await page.evaluate(() => document.fonts.ready);
     const shown = new Set((await linesOnScreen(page)).map(letters));
