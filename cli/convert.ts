@@ -4,7 +4,7 @@ import { basename } from 'node:path';
 
 import type { PreparedExport, Simplification, WriteContext } from '@/core/formats/format';
 import { prepareExport, prepareWholeProject } from '@/core/formats/prepareExport';
-import { FORMATS, formatsFor, splitFileName, type FormatId } from '@/core/formats/table';
+import { FORMATS, holdsWholeProject, formatsFor, splitFileName, type FormatId } from '@/core/formats/table';
 import type { Project, ProjectBundle } from '@/core/model/project';
 import type { FontFace } from '@/core/pages/faces';
 
@@ -39,7 +39,7 @@ function withOptions(project: Project, options: ConvertOptions): Project {
 
 function prepare(bundle: ProjectBundle, format: FormatId, { anonymous }: ConvertOptions): PreparedExport {
   if (format === 'foolscap' && !anonymous) return prepareWholeProject(bundle);
-  return prepareExport(bundle, { withResearch: format === 'foolscap' || format === 'scrivener' });
+  return prepareExport(bundle, { withResearch: holdsWholeProject(format) });
 }
 
 async function write(prepared: PreparedExport, format: FormatId, fontPath: FontPath): Promise<Uint8Array> {

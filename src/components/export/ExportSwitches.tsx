@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/layout/Row';
 import { SectionHeading } from '@/components/ui/layout/SectionHeading';
 import { ChoiceChips } from '@/components/ui/pickers/ChoiceChips';
 import { ToggleRow } from '@/components/ui/pickers/ToggleRow';
-import type { FormatId } from '@/core/formats/table';
+import { holdsWholeProject, type FormatId } from '@/core/formats/table';
 import type { FontKey } from '@/core/model/paragraph';
 import type { ExportOptions, Project } from '@/core/model/project';
 import { PAPERS, type Paper, type StyleSheet } from '@/core/model/styles';
@@ -16,7 +16,6 @@ import { TitlePageSheet } from './TitlePageSheet';
 
 const WITH_PAGES: readonly FormatId[] = ['pdf', 'docx', 'rtf', 'fdx'];
 const WITH_NOTES: readonly FormatId[] = ['fountain', 'fdx', 'scrivener', 'foolscap'];
-const WHOLE_PROJECTS: readonly FormatId[] = ['scrivener', 'foolscap'];
 const MANUSCRIPT_FONTS = ['tinos', 'courier-prime'] as const;
 
 /** The switches that matter to the format. The project remembers them. */
@@ -26,7 +25,7 @@ export function ExportSwitches({ project, format }: { project: Project; format: 
   const [isEditingTitlePage, setEditingTitlePage] = useState(false);
   const { kind, exportOptions: options, styleSheet } = project;
   const hasPages = WITH_PAGES.includes(format);
-  const hasFront = !WHOLE_PROJECTS.includes(format);
+  const hasFront = !holdsWholeProject(format);
 
   const toggle = (key: keyof ExportOptions, disabled = false): ReactElement => (
     <ToggleRow

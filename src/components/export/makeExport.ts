@@ -1,6 +1,6 @@
 import { exportFileStem } from '@/core/formats/fileName';
 import { prepareExport, prepareWholeProject } from '@/core/formats/prepareExport';
-import { FORMATS, type FormatId } from '@/core/formats/table';
+import { FORMATS, holdsWholeProject, type FormatId } from '@/core/formats/table';
 import type { PreparedExport } from '@/core/formats/format';
 import type { Library } from '@/core/library/library';
 import { storyDocuments } from '@/core/model/documents';
@@ -27,7 +27,7 @@ function isWholeProject({ project, format, documentIds }: ExportRequest): boolea
 async function prepare(library: Library, request: ExportRequest): Promise<PreparedExport> {
   const { project, format, documentIds } = request;
   const images = new Map<string, Uint8Array>();
-  const withResearch = format === 'scrivener' || format === 'foolscap';
+  const withResearch = holdsWholeProject(format);
   const prepared = isWholeProject(request)
     ? prepareWholeProject({ project, images })
     : prepareExport({ project, images }, { documentIds, withResearch });

@@ -94,6 +94,11 @@ export function formatsFor(kind: ProjectKind): FormatId[] {
   return FORMAT_IDS.filter((id) => (FORMATS[id] as Format).kinds.includes(kind));
 }
 
+/** Whether a format has room for notes and story sheets beside the story. */
+export function holdsWholeProject(format: FormatId): boolean {
+  return format === 'scrivener' || format === 'foolscap';
+}
+
 /** A file's name without its extension, and the format that the extension suggests. */
 export function splitFileName(name: string): { stem: string; format: FormatId | undefined } {
   for (const format of FORMAT_IDS) {
